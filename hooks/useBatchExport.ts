@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+
+import { useStores } from '../contexts/AppContext';
+import {
+  type BatchExportStore,
+  type BatchRequest,
+  createBatchExportStore,
+} from '../stores/batchExportStore';
+import { usePackServices } from './usePackServices';
+import { usePhotoLibraryAccess } from './usePhotoLibraryAccess';
+import { useProGate } from './useProGate';
+
+/** Owns one batch: `batchStore` is null until it starts, and its packs are removed on unmount. */
+export function useBatchExport() {
+  const services = usePackServices();
+  const { itemStore } = useStores();
+  const runWithPro = useProGate();
+  const requestPhotoLibraryAccess = usePhotoLibraryAccess();
+  const [batchStore, setBatchStore] = useState<BatchExportStore | null>(null);
+
+  useEffect(() => {
+    if (!batchStore) {
+      return;
+    }
+    const { runEntries, dispose } = batchStore.getState();
+    void runEntries('waiting');
+    return () => void dispose();
+  }, [batchStore]);
+
+  const startBatch = (request: BatchRequest) =>
+    runWithPro('batchExport', async () => {
+      if (request.destination === 'photos' && !(await requestPhotoLibraryAccess())) {
+        return;
+      }
+      const findItem = (itemId: string) => itemStore.getState().items.get(itemId);
+      setBatchStore(createBatchExportStore(services, findItem, request));
+    });
+
+  return { batchStore, startBatch };
+}

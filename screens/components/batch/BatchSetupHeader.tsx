@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ExportOptions } from '../../../components/ExportOptions';
+import { Icon } from '../../../components/Icon';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Touchable } from '../../../components/Touchable';
+import { MAX_BATCH_ITEMS, MIN_BATCH_ITEMS } from '../../../constants/batch';
+import { SPACING } from '../../../constants/theme';
+import type { BatchSelection } from '../../../hooks/useBatchSelection';
+import type { ExportSettings } from '../../../types/preferences';
+import { hasSelectedCutout } from '../../../utils/exportSettings';
+
+interface BatchSetupHeaderProps {
+  selection: BatchSelection;
+  settings: ExportSettings;
+  onChangeSettings: (settings: ExportSettings) => void;
+}
+
+export const BatchSetupHeader = ({
+  selection,
+  settings,
+  onChangeSettings,
+}: BatchSetupHeaderProps) => {
+  const { t } = useTranslation();
+  const [areOptionsExpanded, setOptionsExpanded] = useState(false);
+  const selectedCount = selection.selectedItems.length;
+  const optionsSummary = t('batch.optionsSummary', {
+    ratio: settings.ratio,
+    format: t(`export.options.formats.${settings.format}`),
+    longEdge: settings.longEdge,
+  });
+  const showsSelectAll = selection.canSelectMore || selectedCount === 0;
+
+  return (
+    <View style={styles.header}>
+      <ListGroup>
+        <Touchable
+          aria-label={`${t('batch.options')}, ${optionsSummary}`}
+          aria-expanded={areOptionsExpanded}
+          haptic="light"
+          onPress={() => setOptionsExpanded(!areOptionsExpanded)}
+        >
+          <ListRow
+            icon="tune-variant"
+            label={t('batch.options')}
+            description={optionsSummary}
+            trailing={
+              <Icon
+                name={areOptionsExpanded ? 'chevron-up' : 'chevron-down'}
+                color="textSecondary"
+              />
+            }
+          />
+        </Touchable>
+      </ListGroup>
+      {areOptionsExpanded && (
+        <ExportOptions
+          settings={settings}
+          onChange={onChangeSettings}
+          canBeTransparent={selection.selectedItems.some(hasSelectedCutout)}
+        />
+      )}
+      {selection.hasArchivedItems && (
+        <SegmentedControl
+          kind="tabs"
+          label={t('batch.statusTabs')}
+          options={[
+            { value: 'active', label: t('batch.active') },
+            { value: 'archived', label: t('batch.archived') },
+          ]}
+          value={selection.visibleStatus}
+          onChange={selection.setVisibleStatus}
+        />
+      )}
+      <View style={styles.countRow}>
+        <AppText aria-live="polite" variant="label" color="textSecondary" style={styles.count}>
+          {selectedCount < MIN_BATCH_ITEMS
+            ? t('batch.selectRange', { min: MIN_BATCH_ITEMS, max: MAX_BATCH_ITEMS })
+            : t('batch.selectedCount', { count: selectedCount })}
+        </AppText>
+        <Button
+          variant="plain"
+          isCompact
+          label={showsSelectAll ? t('batch.selectAll') : t('batch.deselectAll')}
+          onPress={showsSelectAll ? selection.selectAll : selection.clearSelection}
+          isDisabled={showsSelectAll && !selection.canSelectMore}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  countRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
+  count: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BusyOverlay } from '../../../components/BusyOverlay';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { EmptyState } from '../../../components/EmptyState';
+import { ExportOptions } from '../../../components/ExportOptions';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { useExportSettings } from '../../../hooks/useExportSettings';
+import { useItemExport } from '../../../hooks/useItemExport';
+import type { Item } from '../../../types/item';
+import { hasSelectedCutout } from '../../../utils/exportSettings';
+import { PackPreviewCard } from './PackPreviewCard';
+
+interface ExportTabProps {
+  item: Item;
+}
+
+export const ExportTab = ({ item }: ExportTabProps) => {
+  const { t } = useTranslation();
+  const { settings, setSettings } = useExportSettings(item.id);
+  const { activeTask, shareZip, saveZipToDirectory, saveToPhotos } = useItemExport(item, settings);
+
+  if (item.selectedPhotoIds.length === 0) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          icon="image-multiple-outline"
+          title={t('export.empty.title')}
+          message={t('export.empty.message')}
+        />
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <View style={styles.tab}>
+      <ScreenScrollView>
+        <PackPreviewCard item={item} settings={settings} />
+        <Notice message={t('export.marketplaceRules')} />
+        <ExportOptions
+          settings={settings}
+          onChange={setSettings}
+          canBeTransparent={hasSelectedCutout(item)}
+        />
+        <ListGroup>
+          <ListRow
+            icon="folder-download-outline"
+            label={t('export.saveToDirectory')}
+            description={t('export.saveToDirectoryHint')}
+            onPress={saveZipToDirectory}
+          />
+        </ListGroup>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <ButtonRow>
+          <Button variant="secondary" label={t('export.saveToPhotos')} onPress={saveToPhotos} />
+          <Button label={t('export.exportZip')} onPress={shareZip} />
+        </ButtonRow>
+      </ScreenFooter>
+      {activeTask && <BusyOverlay {...activeTask} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+});
