@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/IconButton';
+
+interface ReorderButtonsProps {
+  /** Names the row in the accessibility labels. */
+  name: string;
+  index: number;
+  rowCount: number;
+  onMove: (sourceIndex: number, targetIndex: number) => void;
+}
+
+export const ReorderButtons = ({ name, index, rowCount, onMove }: ReorderButtonsProps) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon="arrow-up"
+        label={t('templates.moveUp', { name })}
+        isDisabled={index === 0}
+        onPress={() => onMove(index, index - 1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={t('templates.moveDown', { name })}
+        isDisabled={index === rowCount - 1}
+        onPress={() => onMove(index, index + 1)}
+      />
+    </>
+  );
+};

@@ -1,0 +1,6 @@
+export interface LicenseNotice {
+  name: string;
+  /** An SPDX license expression. */
+  license: string;
+  text: string;
+}
