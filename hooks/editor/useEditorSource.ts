@@ -1,0 +1,62 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { useServices } from '../../contexts/AppContext';
+import { WORKING_COPY_LEVELS } from '../../services/import/workingCopy';
+import { loadRecipe, loadWorkingImage } from '../../services/photos/loadPhoto';
+import { enqueueWork } from '../../services/workQueue';
+import type { Recipe } from '../../types/edit';
+import type { Photo } from '../../types/item';
+
+export interface EditorSource {
+  image: SkImage;
+  savedRecipe: Recipe;
+}
+
+type LoadState =
+  | { status: 'loading' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'loaded'; source: EditorSource };
+
+/** Disposes on the UI runtime, so that a frame in progress there can still use `image`. */
+function releaseImage(image: SkImage): void {
+  scheduleOnUI(() => {
+    'worklet';
+    image.dispose();
+  });
+}
+
+/** Loads the photo and its recipe once. A later change to `photo` does not restart the editor. */
+export function useEditorSource(itemId: string, photo: Photo) {
+  const services = useServices();
+  const [state, setState] = useState<LoadState>({ status: 'loading' });
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  const loadSource = useEffectEvent(async (): Promise<LoadState> => {
+    try {
+      const savedRecipe = await loadRecipe(services, itemId, photo);
+      const image = await loadWorkingImage(services, itemId, photo, WORKING_COPY_LEVELS.medium);
+      return { status: 'loaded', source: { image, savedRecipe } };
+    } catch (error) {
+      return { status: 'failed', error };
+    }
+  });
+
+  useEffect(() => {
+    const loading = enqueueWork(() => loadSource());
+    void loading.then(setState);
+    return () => {
+      void loading.then(
+        (result) => result.status === 'loaded' && releaseImage(result.source.image),
+      );
+    };
+  }, [attemptCount]);
+
+  function reload(): void {
+    setState({ status: 'loading' });
+    setAttemptCount((count) => count + 1);
+  }
+
+  return { state, reload };
+}

@@ -1,0 +1,60 @@
+import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
+
+import { AppError } from '../types/errors';
+import type { Size } from '../types/geometry';
+import type { SkiaApi } from '../types/skia';
+import { type Track, withDisposal } from './disposal';
+import { AlphaType, ColorType } from './skiaEnums';
+
+export function getImageSize(image: SkImage): Size {
+  'worklet';
+  return { width: image.width(), height: image.height() };
+}
+
+/** The caller disposes the result. */
+export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
+  const image = withDisposal((track) => {
+    // Native Skia reads the whole underlying buffer of a view, so `bytes` is copied.
+    const data = track(skia.Data.fromBytes(new Uint8Array(bytes)));
+    // It also decodes lazily, and again on every draw when the pixels exceed its cache.
+    const lazyImage = skia.Image.MakeImageFromEncoded(data);
+    return lazyImage && track(lazyImage).makeNonTextureImage();
+  });
+  if (!image) {
+    throw new AppError('damagedPhoto');
+  }
+  return image;
+}
+
+/** Returns a transparent CPU surface, which the caller disposes. */
+export function createSurface(skia: SkiaApi, { width, height }: Size): SkSurface {
+  const surface = skia.Surface.Make(width, height);
+  if (!surface) {
+    throw new Error(`Surface.Make failed: width=${width} height=${height}`);
+  }
+  return surface;
+}
+
+/** Runs `draw` on a transparent CPU surface of `size` pixels. The caller disposes the result. */
+export function renderImage(
+  skia: SkiaApi,
+  size: Size,
+  draw: (canvas: SkCanvas, track: Track) => void,
+): SkImage {
+  return withDisposal((track) => {
+    const surface = track(createSurface(skia, size));
+    draw(surface.getCanvas(), track);
+    return surface.makeImageSnapshot();
+  });
+}
+
+/** Returns one byte per pixel, in row-major order. */
+export function readAlpha(image: SkImage): Uint8Array {
+  const size = getImageSize(image);
+  const info = { ...size, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul };
+  const pixels = image.readPixels(0, 0, info);
+  if (!(pixels instanceof Uint8Array)) {
+    throw new Error(`readPixels failed: width=${size.width} height=${size.height}`);
+  }
+  return pixels;
+}
