@@ -1,0 +1,84 @@
+import { type Browser, chromium, type LaunchOptions, type Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import sirv from 'sirv';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+};
+
+export interface AppServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+function findChromium(): string {
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const chromiumPath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (!chromiumPath) {
+    throw new Error(`None of ${CHROMIUM_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
+  }
+  return chromiumPath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    // SwiftShader provides WebGL for Skia's canvas on a machine without a GPU.
+    args: ['--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader', '--disable-quic'],
+  };
+}
+
+export function launchBrowser(): Promise<Browser> {
+  return chromium.launch(getLaunchOptions());
+}
+
+/** Opens a page in a fresh profile. `openApp` then loads the app from `url`. */
+export async function createPhonePage(browser: Browser, url: string): Promise<Page> {
+  const context = await browser.newContext({ ...PHONE_CONTEXT_OPTIONS, baseURL: url });
+  // tsx wraps named functions in a `__name` helper, also in those sent to `page.evaluate`.
+  await context.addInitScript('globalThis.__name = (value) => value;');
+  return context.newPage();
+}
+
+export function runExpoCli(args: string[], workingDirectory: string): void {
+  execFileSync(process.execPath, [path.resolve('node_modules/expo/bin/cli'), ...args], {
+    cwd: workingDirectory,
+    env: { ...process.env, EXPO_OFFLINE: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+/** Builds the dev entry and serves it on loopback, unless SWINGTAG_URL names a running server. */
+export async function startAppServer(): Promise<AppServer> {
+  if (process.env.SWINGTAG_URL) {
+    return { url: process.env.SWINGTAG_URL, close: async () => undefined };
+  }
+
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'swingtag-web-'));
+  runExpoCli(['export', '--platform', 'web', '--output-dir', outputDirectory], 'dev');
+  const server = createServer(sirv(outputDirectory)).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: async () => {
+      server.close();
+      server.closeAllConnections();
+      rmSync(outputDirectory, { recursive: true });
+    },
+  };
+}
