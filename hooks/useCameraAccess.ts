@@ -1,0 +1,21 @@
+import { useCameraPermissions } from 'expo-camera';
+import { useEffect } from 'react';
+
+import { useIsAppActive } from './useIsAppActive';
+
+/** Requests the camera permission on mount. `status` is undefined until it is known. */
+export function useCameraAccess() {
+  const [permission, requestPermission, refreshPermission] = useCameraPermissions({
+    request: true,
+  });
+  const isAppActive = useIsAppActive();
+
+  // The permission can change in the system settings while the app is in the background.
+  useEffect(() => {
+    if (isAppActive) {
+      void refreshPermission();
+    }
+  }, [isAppActive, refreshPermission]);
+
+  return { status: permission?.status, requestPermission };
+}

@@ -1,0 +1,35 @@
+import { type ImportRequest, stagePhoto } from '../services/import/stagePhoto';
+import type { ImportServices } from '../services/import/workingCopy';
+import { getDerivedPhotoDirectory } from '../services/paths';
+import { discardPaths } from '../services/temporaryFiles';
+import { enqueueWork } from '../services/workQueue';
+import type { Item, Photo } from '../types/item';
+import { addPhoto, removePhoto } from '../utils/itemPhotos';
+import type { ItemStore } from './itemStore';
+
+interface ImportPhotoRequest extends ImportRequest {
+  /** A photo to remove in the same commit, so that a failed retake keeps it. */
+  replacedPhotoId?: string;
+  /** Cancels the import while it waits in the queue. */
+  signal?: AbortSignal;
+}
+
+/** Adds one file to an item. A failure leaves the item and its files unchanged. */
+export function importPhoto(
+  services: ImportServices,
+  itemStore: ItemStore,
+  { replacedPhotoId, signal, ...request }: ImportPhotoRequest,
+): Promise<Photo> {
+  return enqueueWork(async () => {
+    const { photo, stagedFiles } = await stagePhoto(services, request);
+    const updateItem = (item: Item) =>
+      addPhoto(replacedPhotoId ? removePhoto(item, replacedPhotoId) : item, photo);
+    try {
+      await itemStore.getState().commitItemChange(request.itemId, updateItem, stagedFiles);
+    } catch (error) {
+      await discardPaths(services.fileStore, [getDerivedPhotoDirectory(request.itemId, photo.id)]);
+      throw error;
+    }
+    return photo;
+  }, signal);
+}

@@ -1,0 +1,46 @@
+import { i18n } from '../locales/i18n';
+import type { Item, Photo, ShotSlot } from '../types/item';
+import { findPhotoSlot } from './checklist';
+import { getDisplayTitle } from './item';
+import { getSelectedPhotos } from './selection';
+
+export interface OverlayPhoto {
+  item: Item;
+  photo: Photo;
+}
+
+export function getOverlayCaption({ item, photo }: OverlayPhoto) {
+  return {
+    slotName: findPhotoSlot(item, photo)?.name ?? i18n.t('camera.overlay.noSlot'),
+    title: getDisplayTitle(item),
+  };
+}
+
+function sortNewestFirst(items: Iterable<Item>): Item[] {
+  return [...items].sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1));
+}
+
+export function listOverlayPhotos(items: Iterable<Item>): OverlayPhoto[] {
+  return sortNewestFirst(items).flatMap((item) => item.photos.map((photo) => ({ item, photo })));
+}
+
+/**
+ * Returns the photo of the same slot from the latest earlier item that has one, preferring a
+ * selected photo. Slots match by name, because each item has its own slot ids.
+ */
+export function findPreviousSlotPhoto(
+  items: Iterable<Item>,
+  currentItem: Item,
+  slot: ShotSlot,
+): OverlayPhoto | undefined {
+  const earlierItems = [...items].filter((item) => item.createdAt < currentItem.createdAt);
+  for (const item of sortNewestFirst(earlierItems)) {
+    const photo = [...getSelectedPhotos(item), ...item.photos].find(
+      (candidate) => findPhotoSlot(item, candidate)?.name.toLowerCase() === slot.name.toLowerCase(),
+    );
+    if (photo) {
+      return { item, photo };
+    }
+  }
+  return undefined;
+}
