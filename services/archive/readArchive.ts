@@ -1,0 +1,40 @@
+import { ZipReader, type FileEntry } from '@zip.js/zip.js/index-native.js';
+
+import type { FileReadHandle } from '../interfaces';
+import { FileHandleReader } from './zipStreams';
+
+export interface ArchiveEntry {
+  /** Untrusted: for look-up only, never for building a path. */
+  name: string;
+  /** The declared uncompressed size in bytes. */
+  size: number;
+  isEncrypted: boolean;
+  /** Streams the content. Rejects when it exceeds `size` or fails its CRC. */
+  read(consumeChunk: (chunk: Uint8Array) => Promise<void>): Promise<void>;
+}
+
+function toArchiveEntry(entry: FileEntry): ArchiveEntry {
+  return {
+    // Some Windows tools write backslashes as separators.
+    name: entry.filename.replaceAll('\\', '/'),
+    size: entry.uncompressedSize,
+    isEncrypted: entry.encrypted,
+    async read(consumeChunk) {
+      const stream = new WritableStream<Uint8Array>({ write: (chunk) => consumeChunk(chunk) });
+      // Closing a failed stream would replace the error of `consumeChunk` with a TypeError.
+      await entry.getData(stream, { checkSignature: true, preventClose: true });
+    },
+  };
+}
+
+/** Calls `visitEntry` for each file in the ZIP. Entries can be read until `handle` is closed. */
+export async function visitArchiveEntries(
+  handle: FileReadHandle,
+  visitEntry: (entry: ArchiveEntry) => Promise<void>,
+): Promise<void> {
+  for await (const entry of new ZipReader(new FileHandleReader(handle)).getEntriesGenerator()) {
+    if (!entry.directory) {
+      await visitEntry(toArchiveEntry(entry));
+    }
+  }
+}
