@@ -11,12 +11,14 @@ import { describeUnreadableBackup } from '../utils/describeBackup';
 import { playHaptic } from './haptics';
 import { useFeedback } from './useFeedback';
 import { useIsPro } from './useIsPro';
+import { useRootNavigation } from './useRootNavigation';
 import { useTask } from './useTask';
 
 export function useRestore() {
   const { t } = useTranslation();
   const { fileStore } = useServices();
   const { backupStore } = useStores();
+  const navigation = useRootNavigation();
   const isPro = useIsPro();
   const { confirm, showAlert, showToast } = useFeedback();
   const { activeTask, runTask } = useTask(t('backup.restore.failed'));
@@ -75,7 +77,8 @@ export function useRestore() {
     }
     await runRestoreTask(t('backup.restore.busy'), async (options) => {
       await backupStore.getState().restoreBackup({ backup, mode, isPro }, options);
-      closePreview();
+      // A new Rail, because the mounted one shows thumbnails of files that were replaced.
+      navigation.reset({ routes: [{ name: 'Rail' }] });
       playHaptic('success');
       showToast(t('backup.restore.done'));
     });

@@ -7,13 +7,13 @@ import type { Stroke } from '../../types/edit';
 import type { Photo } from '../../types/item';
 import { DEFAULT_ADJUSTMENTS } from '../../utils/edit';
 import { removePhoto, setPhotoEdit } from '../../utils/itemPhotos';
+import { buildItem } from '../support/buildItem';
 import {
   addTestItem,
   createDevice,
-  createTestItem,
   listItems,
   startApp,
-  toDataUri,
+  createDataUri,
   type RunningApp,
 } from '../support/device';
 import { createNodePhotoDecoder } from '../support/photoDecoder';
@@ -31,7 +31,7 @@ async function createServices({ fileStore }: RunningApp) {
 }
 
 async function importJpeg(app: RunningApp, replacedPhotoId?: string): Promise<Photo> {
-  const sourceUri = toDataUri(await createImage('navy').jpeg().toBuffer());
+  const sourceUri = createDataUri(await createImage('navy').jpeg().toBuffer());
   const request = { itemId: ITEM_ID, sourceUri, slotId: undefined, replacedPhotoId };
   return importPhoto(await createServices(app), app.itemStore, request);
 }
@@ -61,7 +61,7 @@ async function flushOrThrow({ saveStore }: RunningApp) {
 /** Two items. The first has an imported photo with a mask and strokes. */
 async function createInitialApp() {
   const app = await startApp(createDevice());
-  await app.itemStore.getState().addItem(createTestItem({ id: ITEM_ID }));
+  await app.itemStore.getState().addItem(buildItem({ id: ITEM_ID }));
   const photo = await importJpeg(app);
   await saveCutout(app, '#ffffff80');
   await addTestItem(app, { id: '1-other' });
@@ -71,7 +71,7 @@ async function createInitialApp() {
 describe.each(FAULT_KINDS)('a %s at any write leaves the state from before or after', (kind) => {
   test('creating an item', async () => {
     const { device } = await createInitialApp();
-    const addItem = (app: RunningApp) => app.itemStore.getState().addItem(createTestItem());
+    const addItem = (app: RunningApp) => app.itemStore.getState().addItem(buildItem());
     const { stateAfter } = await expectAtomic(device, addItem, kind);
     expect(stateAfter.items).toHaveLength(3);
   });

@@ -8,10 +8,9 @@ import { createRecordStores, type RecordStores } from '../../stores/createRecord
 import type { RestoreMode } from '../../types/backup';
 import type { Item, Photo } from '../../types/item';
 import { createId } from '../../utils/createId';
-import { getDefaultTemplate } from '../../utils/defaultPreferences';
-import { createItem } from '../../utils/item';
 import { addPhoto } from '../../utils/itemPhotos';
 import type { RestorePlan } from '../../utils/restorePlan';
+import { buildItem, buildPhoto } from './buildItem';
 import {
   createMemoryFileStore,
   createMemoryKeyValueStore,
@@ -56,30 +55,13 @@ export function listItems({ itemStore }: RecordStores): Item[] {
   );
 }
 
-export function createTestItem(overrides: Partial<Item> = {}): Item {
-  const createdAt = new Date(overrides.createdAt ?? Date.now());
-  return { ...createItem(getDefaultTemplate(), 'cm', createdAt), ...overrides };
-}
-
-export function createTestPhoto(id: string = createId()): Photo {
-  return {
-    id,
-    originalUri: `${id}.jpeg`,
-    originalFormat: 'jpeg',
-    width: 3024,
-    height: 4032,
-    hasLocation: false,
-    createdAt: new Date().toISOString(),
-  };
-}
-
 /** Commits a photo whose original is `bytes`, without decoding it. */
 export async function addTestPhoto(
   app: RunningApp,
   itemId: string,
   bytes: Uint8Array = Buffer.from(`original ${createId()}`),
 ): Promise<Photo> {
-  const photo = createTestPhoto();
+  const photo = buildPhoto();
   const stagedFile = { stagingPath: createStagingPath(), fileName: photo.originalUri };
   await app.fileStore.writeBytes(stagedFile.stagingPath, bytes);
   await app.itemStore
@@ -90,7 +72,7 @@ export async function addTestPhoto(
 
 /** Stores an item with one photo. */
 export async function addTestItem(app: RunningApp, overrides: Partial<Item> = {}) {
-  const item = createTestItem(overrides);
+  const item = buildItem(overrides);
   await app.itemStore.getState().addItem(item);
   return { itemId: item.id, photo: await addTestPhoto(app, item.id) };
 }
@@ -108,7 +90,7 @@ export async function createBackupBytes(app: RunningApp, options?: TaskOptions) 
   return bytes;
 }
 
-export function toDataUri(bytes: Uint8Array): string {
+export function createDataUri(bytes: Uint8Array): string {
   return `data:application/octet-stream;base64,${Buffer.from(bytes).toString('base64')}`;
 }
 
@@ -131,7 +113,7 @@ export async function restoreFromUri(
 }
 
 export function restoreFromBytes(app: RunningApp, bytes: Uint8Array, options?: RestoreOptions) {
-  return restoreFromUri(app, toDataUri(bytes), options);
+  return restoreFromUri(app, createDataUri(bytes), options);
 }
 
 /**

@@ -4,13 +4,13 @@ import { z } from 'zod';
 import { createStagingPath, createTemporaryPath, getItemFilePath } from '../../services/paths';
 import { createStoredValue } from '../../services/records/storedValue';
 import { createRecordStores } from '../../stores/createRecordStores';
+import { createId } from '../../utils/createId';
 import { addPhoto } from '../../utils/itemPhotos';
+import { buildItem, buildPhoto } from '../support/buildItem';
 import {
   addTestItem,
   addTestPhoto,
   createDevice,
-  createTestItem,
-  createTestPhoto,
   getAppState,
   listItems,
   renameItem,
@@ -32,8 +32,9 @@ async function startAppWithItems() {
 async function createDeviceWithItems(itemCount: number) {
   const app = await startApp(createDevice());
   for (let index = 0; index < itemCount; index += 1) {
-    const createdAt = new Date(2027, 0, 1, 0, index).toISOString();
-    await app.itemStore.getState().addItem(createTestItem({ createdAt, title: `Item ${index}` }));
+    await app.itemStore
+      .getState()
+      .addItem(buildItem({ id: createId(index), title: `Item ${index}` }));
   }
   return createDevice(app);
 }
@@ -86,7 +87,7 @@ describe('saving', () => {
 
   test('a commit to a deleted item discards its staged files', async () => {
     const { app } = await startAppWithItems();
-    const photo = createTestPhoto();
+    const photo = buildPhoto();
     const stagedFile = { stagingPath: createStagingPath(), fileName: photo.originalUri };
     await app.fileStore.writeBytes(stagedFile.stagingPath, Uint8Array.of(1));
     const { commitItemChange, deleteItem } = app.itemStore.getState();

@@ -7,7 +7,7 @@ import { createDefaultPreferences, getDefaultTemplate } from '../../utils/defaul
 import { countActiveItems } from '../../utils/itemCap';
 import { mergePreferences } from '../../utils/mergePreferences';
 import { planRestore, type PhoneState, type RestorePlan } from '../../utils/restorePlan';
-import { createTestItem, createTestPhoto } from '../support/device';
+import { buildItem, buildPhoto } from '../support/buildItem';
 
 const DEFAULTS = createDefaultPreferences('cm');
 
@@ -30,7 +30,12 @@ function createPhone(items: Item[], isPro = false): PhoneState {
 }
 
 function createItemOnDay(id: string, day: number, overrides: Partial<Item> = {}): Item {
-  return createTestItem({ id, createdAt: getTimestamp(day), ...overrides });
+  return buildItem({
+    id,
+    createdAt: getTimestamp(day),
+    updatedAt: getTimestamp(day),
+    ...overrides,
+  });
 }
 
 function applyPlan(phoneItems: Item[], plan: RestorePlan): Item[] {
@@ -52,7 +57,7 @@ const itemsArbitrary = fc.uniqueArray(
       photoIds: fc.subarray(['p', 'q', 'r']),
     })
     .map(({ id, day, status, photoIds }) => {
-      const photos = photoIds.map((photoId) => createTestPhoto(`${id}-${photoId}`));
+      const photos = photoIds.map((photoId) => buildPhoto({ id: `${id}-${photoId}` }));
       return createItemOnDay(id, day, { status, photos });
     }),
   { selector: (item) => item.id },
