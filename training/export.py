@@ -1,0 +1,110 @@
+"""Convert the trained networks to the app's TFLite model and verify parity with PyTorch."""
+
+import argparse
+import tempfile
+from pathlib import Path
+
+import cv2
+import litert_torch
+import numpy as np
+import torch
+from ai_edge_litert.interpreter import Interpreter
+from ai_edge_litert.tools import flatbuffer_utils
+from ai_edge_quantizer import algorithm_manager, qtyping, quantizer
+from torch import Tensor, nn
+from torch.nn import functional
+
+from dataset import list_photo_names, read_photo, resize_square
+from network import (
+    COARSE_SIZE,
+    INPUT_SIZE,
+    CoarseNetwork,
+    EdgeRefiner,
+    load_coarse_network,
+    resize_features,
+)
+
+PARITY_PHOTO_COUNT = 16
+# In mask levels of 255; float16 weights cause most of the difference.
+MAX_MEAN_DIFFERENCE = 1.0
+# Scales the presence logit so that its sigmoid acts as a gate instead of dimming the mask.
+PRESENCE_GAIN = 16
+
+
+class CutoutModel(nn.Module):
+    """Maps [1, S, S, 4] RGBA in 0-255 to a [1, S, S, 1] mask in 0-255, zero with no garment."""
+
+    def __init__(self, coarse: CoarseNetwork, refiner: EdgeRefiner) -> None:
+        super().__init__()
+        self.coarse = coarse
+        self.refiner = refiner
+
+    def forward(self, rgba: Tensor) -> Tensor:
+        images = (rgba[..., :3] * (2 / 255) - 1).permute(0, 3, 1, 2)
+        coarse = self.coarse(functional.avg_pool2d(images, INPUT_SIZE // COARSE_SIZE))
+        logits = self.refiner(images, resize_features(coarse.mask, INPUT_SIZE))
+        gate = torch.sigmoid(coarse.presence * PRESENCE_GAIN) * 255
+        return (logits.sigmoid() * gate).permute(0, 2, 3, 1)
+
+
+def convert_model(model: CutoutModel) -> bytes:
+    """Return the TFLite flatbuffer, with convolution weights stored as float16."""
+    with tempfile.TemporaryDirectory() as directory:
+        float32_path = str(Path(directory) / "float32.tflite")
+        litert_torch.convert(model, (torch.zeros(1, INPUT_SIZE, INPUT_SIZE, 4),)).export(
+            float32_path
+        )
+        weight_quantizer = quantizer.Quantizer(float32_path)
+        weight_quantizer.add_weight_only_config(
+            regex=".*",
+            operation_name=qtyping.TFLOperationName.CONV_2D,
+            num_bits=16,
+            algorithm_key=algorithm_manager.AlgorithmName.FLOAT_CASTING,
+        )
+        quantized = flatbuffer_utils.read_model_from_bytearray(
+            weight_quantizer.quantize().quantized_model
+        )
+    # The quantizer appends weights after the flatbuffer. Inline buffers load in every TFLite API.
+    return bytes(flatbuffer_utils.convert_object_to_bytearray(quantized))
+
+
+@torch.no_grad()
+def measure_difference(model: CutoutModel, content: bytes, data_directory: Path) -> float:
+    """Return the largest per-photo mean absolute difference between PyTorch and TFLite."""
+    interpreter = Interpreter(model_content=content)
+    interpreter.allocate_tensors()
+    differences = []
+    for name in list_photo_names(data_directory, "validation")[:PARITY_PHOTO_COUNT]:
+        photo = resize_square(read_photo(data_directory, name), INPUT_SIZE)
+        rgba = cv2.cvtColor(photo, cv2.COLOR_RGB2RGBA)[None].astype(np.float32)
+        interpreter.set_tensor(interpreter.get_input_details()[0]["index"], rgba)
+        interpreter.invoke()
+        actual = interpreter.get_tensor(interpreter.get_output_details()[0]["index"])
+        differences.append(float(np.abs(actual - model(torch.from_numpy(rgba)).numpy()).mean()))
+    return max(differences)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--data", type=Path, required=True, help="holds photos.csv and photos/")
+    parser.add_argument("--coarse", type=Path, required=True, help="output of train_coarse.py")
+    parser.add_argument("--refiner", type=Path, required=True, help="output of train_refiner.py")
+    parser.add_argument("--output", type=Path, required=True, help=".tflite file to write")
+    arguments = parser.parse_args()
+
+    refiner = EdgeRefiner()
+    refiner.load_state_dict(torch.load(arguments.refiner))
+    model = CutoutModel(load_coarse_network(arguments.coarse), refiner)
+    model.to(memory_format=torch.contiguous_format).eval()
+    content = convert_model(model)
+    difference = measure_difference(model, content, arguments.data)
+    if difference > MAX_MEAN_DIFFERENCE:
+        raise ValueError(
+            f"TFLite differs from PyTorch by {difference}, limit {MAX_MEAN_DIFFERENCE}"
+        )
+    arguments.output.write_bytes(content)
+    print(f"Wrote {len(content)} bytes; mean difference from PyTorch {difference:.4f} of 255")
+
+
+if __name__ == "__main__":
+    main()
