@@ -1,0 +1,72 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { withAsyncDisposal } from '../../imaging/disposal';
+import { getImageSize, readRgbaPixels, renderImage } from '../../imaging/images';
+import { refineMask } from '../../imaging/maskRefinement';
+import type { MaskGrid } from '../../imaging/maskRuns';
+import { scaleToLongEdge } from '../../imaging/rects';
+import { FilterMode, ImageFormat, MipmapMode } from '../../imaging/skiaEnums';
+import { AppError } from '../../types/errors';
+import type { Size } from '../../types/geometry';
+import type { SkiaApi } from '../../types/skia';
+import { yieldToEventLoop } from '../../utils/scheduling';
+import type { ModelRuntime, Segmenter } from '../interfaces';
+import { MODEL_SIZE } from './model';
+import { selectGarment } from './selectGarment';
+
+/** The largest export size. */
+const MASK_LONG_EDGE = 2048;
+const GRID_SIZE: Size = { width: MODEL_SIZE, height: MODEL_SIZE };
+
+interface SegmenterDependencies {
+  skia: SkiaApi;
+  modelRuntime: ModelRuntime;
+}
+
+/** The caller disposes the result. */
+export function loadImage(skia: SkiaApi, imageUri: string): Promise<SkImage> {
+  return withAsyncDisposal(async (track) => {
+    const image = skia.Image.MakeImageFromEncoded(track(await skia.Data.fromURI(imageUri)));
+    if (!image) {
+      throw new AppError('damagedPhoto');
+    }
+    return image;
+  });
+}
+
+function resizeToGrid(skia: SkiaApi, photo: SkImage): SkImage {
+  return renderImage(skia, GRID_SIZE, (canvas) => {
+    // The model ignores alpha, so a transparent photo is flattened onto white.
+    canvas.clear(skia.Color('white'));
+    canvas.scale(MODEL_SIZE / photo.width(), MODEL_SIZE / photo.height());
+    canvas.drawImageOptions(photo, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+  });
+}
+
+async function predictMask(modelRuntime: ModelRuntime, smallPhoto: SkImage): Promise<MaskGrid> {
+  const output = await modelRuntime.run(new Float32Array(readRgbaPixels(smallPhoto)));
+  return { ...GRID_SIZE, values: new Uint8Array(output) };
+}
+
+/** The model runs off the JavaScript thread, and the steps around it yield to the UI. */
+export function createSegmenter({ skia, modelRuntime }: SegmenterDependencies): Segmenter {
+  return {
+    segment: (imageUri) =>
+      withAsyncDisposal(async (track) => {
+        const photo = track(await loadImage(skia, imageUri));
+        await yieldToEventLoop();
+        const smallPhoto = track(resizeToGrid(skia, photo));
+        const prediction = await predictMask(modelRuntime, smallPhoto);
+        const selection = selectGarment(prediction);
+        if (!selection) {
+          throw new AppError('cutoutFailed');
+        }
+        await yieldToEventLoop();
+        const input = { photo, smallPhoto, prediction, selection };
+        const maskSize = scaleToLongEdge(getImageSize(photo), MASK_LONG_EDGE);
+        const mask = track(await refineMask(skia, input, maskSize));
+        await yieldToEventLoop();
+        return mask.encodeToBytes(ImageFormat.PNG);
+      }),
+  };
+}

@@ -1,0 +1,70 @@
+import {
+  createMaskGrid,
+  findComponents,
+  findRuns,
+  getRunsArea,
+  getRunValues,
+  type MaskGrid,
+  OPAQUE,
+  type Run,
+  TRANSPARENT,
+} from '../../imaging/maskRuns';
+
+const THRESHOLD = 128;
+/** A prediction closer than this to THRESHOLD is uncertain. */
+const UNCERTAINTY_MARGIN = 90;
+/** Fractions of the frame. */
+const MIN_COVERAGE = 0.01;
+const MAX_COVERAGE = 0.97;
+/** Fractions of the garment's area. */
+const MAX_UNCERTAIN_FRACTION = 0.6;
+const MIN_COMPONENT_FRACTION = 0.1;
+
+function binarizePrediction(prediction: MaskGrid): { mask: MaskGrid; uncertainArea: number } {
+  const mask = createMaskGrid(prediction);
+  let uncertainArea = 0;
+  for (let index = 0; index < mask.values.length; index++) {
+    const margin = (prediction.values[index] ?? TRANSPARENT) - THRESHOLD;
+    mask.values[index] = margin >= 0 ? OPAQUE : TRANSPARENT;
+    if (margin > -UNCERTAINTY_MARGIN && margin < UNCERTAINTY_MARGIN) {
+      uncertainArea++;
+    }
+  }
+  return { mask, uncertainArea };
+}
+
+/** Removes clutter but keeps every part comparable to the largest, such as a second shoe. */
+function removeSmallComponents(mask: MaskGrid): void {
+  const components = findComponents(findRuns(mask, OPAQUE));
+  const minArea = MIN_COMPONENT_FRACTION * Math.max(...components.map(getRunsArea));
+  for (const run of components.filter((runs) => getRunsArea(runs) < minArea).flat()) {
+    getRunValues(mask, run).fill(TRANSPARENT);
+  }
+}
+
+/** A real gap, such as one under an arm, has cells that are certainly backdrop. */
+function fillUncertainHoles(mask: MaskGrid, prediction: MaskGrid): void {
+  const hasCertainBackdrop = (run: Run) =>
+    getRunValues(prediction, run).some((value) => value <= THRESHOLD - UNCERTAINTY_MARGIN);
+  const components = findComponents(findRuns(mask, TRANSPARENT));
+  for (const run of components.filter((runs) => !runs.some(hasCertainBackdrop)).flat()) {
+    getRunValues(mask, run).fill(OPAQUE);
+  }
+}
+
+/** Returns the garment's binary mask, or null when `prediction` shows no credible garment. */
+export function selectGarment(prediction: MaskGrid): MaskGrid | null {
+  const { mask, uncertainArea } = binarizePrediction(prediction);
+  const area = getRunsArea(findRuns(mask, OPAQUE));
+  const coverage = area / mask.values.length;
+  if (
+    coverage < MIN_COVERAGE ||
+    coverage > MAX_COVERAGE ||
+    uncertainArea > MAX_UNCERTAIN_FRACTION * area
+  ) {
+    return null;
+  }
+  removeSmallComponents(mask);
+  fillUncertainHoles(mask, prediction);
+  return mask;
+}
