@@ -6,8 +6,10 @@ import { useIsAppActive } from './useIsAppActive';
 /** Refreshes the entitlement on start, on resume and when the app store reports a change. */
 export function useEntitlementSync(): void {
   const { billing } = useServices();
-  const { refresh } = useStores().entitlementStore.getState();
+  const { load, refresh } = useStores().entitlementStore.getState();
   const isAppActive = useIsAppActive();
+
+  useEffect(() => void load(), [load]);
 
   useEffect(() => {
     if (isAppActive) {

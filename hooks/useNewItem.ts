@@ -40,9 +40,9 @@ export function useNewItem() {
     );
   }
 
-  /** A second tap would otherwise pass the cap check before the first item is saved. */
-  async function startOnce(action: () => void | Promise<void>): Promise<void> {
-    if (isStartingRef.current) {
+  /** Ignores a second tap, which would pass the cap check while the first item is being saved. */
+  async function runStartAction(action: () => void | Promise<void>): Promise<void> {
+    if (isStartingRef.current || !navigation.isFocused()) {
       return;
     }
     isStartingRef.current = true;
@@ -51,7 +51,7 @@ export function useNewItem() {
   }
 
   function startNewItem(): Promise<void> {
-    return startOnce(() => {
+    return runStartAction(() => {
       const { isPro } = entitlementStore.getState().entitlement;
       const hasChoice = isPro && preferencesStore.getState().preferences.templates.length > 0;
       return hasChoice
@@ -65,7 +65,7 @@ export function useNewItem() {
     screenNames: ItemScreenName[] = ['ItemDetail'],
   ): Promise<void> {
     const create = () => createAndOpenItem(template, screenNames);
-    return startOnce(template.builtIn ? create : () => runWithPro('templates', create));
+    return runStartAction(template.builtIn ? create : () => runWithPro('templates', create));
   }
 
   function startNextItem(previousItem: Item): Promise<void> {

@@ -61,7 +61,6 @@ export const PaywallScreen = ({ route }: ScreenProps<'Paywall'>) => {
           title={t(`billing.reasons.${reason}.title`)}
           message={t(`billing.reasons.${reason}.message`, { limit: FREE_ACTIVE_ITEM_LIMIT })}
         />
-        <BenefitList />
         {products.status === 'loading' && (
           <View style={styles.loading}>
             <Spinner />
@@ -91,6 +90,7 @@ export const PaywallScreen = ({ route }: ScreenProps<'Paywall'>) => {
             ))}
           </View>
         )}
+        <BenefitList />
         <PaywallTerms />
       </ScreenScrollView>
     </Screen>

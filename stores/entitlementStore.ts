@@ -9,7 +9,6 @@ import { ignoreError } from '../utils/ignoreError';
 
 interface EntitlementState {
   entitlement: Entitlement;
-  isLoaded: boolean;
   /** What the seller was doing when the Paywall opened. It runs once they have subscribed. */
   deferredAction: (() => void) | undefined;
   setDeferredAction(action: (() => void) | undefined): void;
@@ -37,7 +36,7 @@ export function createEntitlementStore({
   return createStore<EntitlementState>((set, get) => {
     async function readCache(): Promise<void> {
       const cachedEntitlement = await cache.read().catch(ignoreError);
-      set({ entitlement: cachedEntitlement ?? get().entitlement, isLoaded: true });
+      set({ entitlement: cachedEntitlement ?? get().entitlement });
     }
 
     async function applyEntitlement(entitlement: Entitlement): Promise<void> {
@@ -63,7 +62,6 @@ export function createEntitlementStore({
 
     return {
       entitlement: { isPro: false },
-      isLoaded: false,
       deferredAction: undefined,
       setDeferredAction: (deferredAction) => set({ deferredAction }),
 

@@ -1,11 +1,12 @@
 import { addMonths } from 'date-fns/addMonths';
+import { delay } from 'es-toolkit/promise';
 
 import { PLAY_SUBSCRIPTIONS_URL } from '../../constants/storeUrls';
 import type { Billing } from '../../services/billing/Billing';
 import type { Entitlement, PlanId, Product } from '../../types/subscription';
-import { devSwitchStore } from '../devSwitches';
+import { type DevSwitches, devSwitchStore } from '../devSwitches';
 
-const SLOW_RESPONSE_DELAY_MS = 4000;
+const SLOW_RESPONSE_DELAY_MS = 15_000;
 
 const PRODUCTS: Product[] = [
   { planId: 'monthly', price: '$4.99', offerPhases: [] },
@@ -25,26 +26,32 @@ function readEntitlement(): Entitlement {
   return { isPro: true, plan: subscription, expiresAt };
 }
 
+function waitForStoreSwitchChange(): Promise<DevSwitches['store']> {
+  return new Promise((resolve) => {
+    const unsubscribe = devSwitchStore.subscribe(({ store }, previousSwitches) => {
+      if (store !== previousSwitches.store) {
+        unsubscribe();
+        resolve(store);
+      }
+    });
+  });
+}
+
 async function simulateConnection(): Promise<void> {
   const { store } = devSwitchStore.getState();
   if (store === 'offline') {
     throw new Error('The billing stand-in is unreachable: store=offline');
   }
   if (store === 'slow') {
-    await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
+    await Promise.race([delay(SLOW_RESPONSE_DELAY_MS), waitForStoreSwitchChange()]);
   }
 }
 
-/** Approves a pending purchase when the `store` switch turns to online; any other value declines it. */
-function awaitApproval(planId: PlanId): void {
-  const unsubscribe = devSwitchStore.subscribe(({ store }) => {
-    if (store !== 'pending') {
-      unsubscribe();
-    }
-    if (store === 'online') {
-      devSwitchStore.setState({ subscription: planId });
-    }
-  });
+/** Turning the `store` switch to online approves the purchase; any other value declines it. */
+async function settlePendingPurchase(planId: PlanId): Promise<void> {
+  if ((await waitForStoreSwitchChange()) === 'online') {
+    devSwitchStore.setState({ subscription: planId });
+  }
 }
 
 /** An app store driven by the dev panel's `store` and `subscription` switches. */
@@ -64,7 +71,7 @@ export function createStandInBilling(): Billing {
         return { status: 'cancelled' };
       }
       if (store === 'pending') {
-        awaitApproval(planId);
+        void settlePendingPurchase(planId);
         return { status: 'pending' };
       }
       devSwitchStore.setState({ subscription: planId });

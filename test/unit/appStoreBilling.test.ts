@@ -42,14 +42,14 @@ async function describeMonthlyCharges(overrides: Partial<StoreKitProduct>): Prom
 
 test('an eligible seller is shown the free trial and the localised price', async () => {
   expect(await describeMonthlyCharges({ introductoryOffer: FREE_WEEK })).toBe(
-    '1 week free, then 4,99 € a month. Renews until you cancel.',
+    '1 week free, then 4,99 € a month.\nRenews until you cancel.',
   );
 });
 
 test('an ineligible seller is not shown the offer', async () => {
   expect(
     await describeMonthlyCharges({ introductoryOffer: FREE_WEEK, isEligibleForIntroOffer: false }),
-  ).toBe('4,99 € a month. Renews until you cancel.');
+  ).toBe('4,99 € a month.\nRenews until you cancel.');
 });
 
 test.each([

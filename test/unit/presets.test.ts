@@ -4,8 +4,11 @@ import { expect, test } from 'vitest';
 import { CONDITIONS, type Facts, STANDARD_MEASUREMENTS, UNITS } from '../../types/facts';
 import type { BrandPreset } from '../../types/preferences';
 import { getMeasurementKey } from '../../utils/measurements';
-import { applyPreset, findPresetConflicts } from '../../utils/presets';
+import { applyPreset, findPresetConflicts, getPresetError } from '../../utils/presets';
 import { getFactLines, getPublicFacts } from '../../utils/publicFacts';
+
+const WAIST = { name: 'waist', isCustom: false, value: 20, unit: 'in' } as const;
+const INVALID_WAIST = { ...WAIST, value: undefined, text: '28-32' };
 
 const textArbitrary = fc.constantFrom(undefined, '', ' ', 'M', 'Wool');
 const unitArbitrary = fc.constantFrom(...UNITS);
@@ -72,8 +75,26 @@ test("a preset changes neither the item's unit nor its private notes", () => {
 });
 
 test('a preset in inches is converted on an item in centimetres', () => {
-  const waist = { name: 'waist', isCustom: false, value: 20, unit: 'in' } as const;
-  const preset = createPreset({ measurements: [waist], unit: 'in' });
+  const preset = createPreset({ measurements: [WAIST], unit: 'in' });
   const facts = applyPreset({ measurements: [], unit: 'cm' }, preset, 'fillBlanks');
   expect(getLines(facts)).toContainEqual({ key: 'waist', label: 'Waist', value: '50.8 cm' });
+});
+
+test('measurement text that does not parse is a conflict', () => {
+  const preset = createPreset({ measurements: [WAIST], unit: 'in' });
+  expect(findPresetConflicts({ measurements: [INVALID_WAIST], unit: 'in' }, preset)).toEqual([
+    { key: 'waist', label: 'Waist', currentValue: '28-32', presetValue: '20 in' },
+  ]);
+});
+
+test.each([
+  [{ brand: 'Other' }, undefined],
+  [{ brand: ' ' }, 'Enter the brand.'],
+  [{ brand: 'ACME' }, 'You already have a preset for this brand.'],
+  [{ brand: 'Other', measurements: [INVALID_WAIST] }, 'Correct or clear the Waist measurement.'],
+])('a preset of %j has the error %s', (fields, expectedError) => {
+  const blankFacts: Facts = { measurements: [], unit: 'in' };
+  expect(getPresetError({ ...blankFacts, ...fields }, [createPreset(blankFacts)])).toBe(
+    expectedError,
+  );
 });

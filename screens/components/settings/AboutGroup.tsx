@@ -17,11 +17,6 @@ export const AboutGroup = () => {
       title={t('settings.about.title')}
       footnote={t('settings.about.version', { version: publisher.version })}
     >
-      <ListRow
-        icon="help-circle-outline"
-        label={t('help.title')}
-        onPress={() => navigation.navigate('Help')}
-      />
       <LinkRow icon="star-outline" label={t('settings.links.rate')} onPress={openStorePage} />
       <ListRow
         icon="shield-lock-outline"

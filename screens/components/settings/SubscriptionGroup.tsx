@@ -35,8 +35,7 @@ export const SubscriptionGroup = () => {
       ) : (
         <ListRow
           icon="tag-outline"
-          label={t('settings.subscription.free')}
-          value={t('settings.subscription.upgrade')}
+          label={t('settings.subscription.upgrade')}
           description={t('settings.subscription.freeDescription', {
             limit: FREE_ACTIVE_ITEM_LIMIT,
           })}
