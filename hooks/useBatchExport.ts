@@ -6,6 +6,7 @@ import {
   type BatchRequest,
   createBatchExportStore,
 } from '../stores/batchExportStore';
+import { findItemAfterCleanUp } from '../stores/findItemAfterCleanUp';
 import { usePackServices } from './usePackServices';
 import { usePhotoLibraryAccess } from './usePhotoLibraryAccess';
 import { useProGate } from './useProGate';
@@ -13,7 +14,7 @@ import { useProGate } from './useProGate';
 /** Owns one batch: `batchStore` is null until it starts, and its packs are removed on unmount. */
 export function useBatchExport() {
   const services = usePackServices();
-  const { itemStore } = useStores();
+  const stores = useStores();
   const runWithPro = useProGate();
   const requestPhotoLibraryAccess = usePhotoLibraryAccess();
   const [batchStore, setBatchStore] = useState<BatchExportStore | null>(null);
@@ -32,7 +33,8 @@ export function useBatchExport() {
       if (request.destination === 'photos' && !(await requestPhotoLibraryAccess())) {
         return;
       }
-      const findItem = (itemId: string) => itemStore.getState().items.get(itemId);
+      const findItem = (itemId: string, signal: AbortSignal) =>
+        findItemAfterCleanUp(stores, itemId, signal);
       setBatchStore(createBatchExportStore(services, findItem, request));
     });
 

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { MAX_BATCH_ITEMS } from '../constants/batch';
 import { useStores } from '../contexts/AppContext';
 import type { ItemStatus } from '../types/item';
+import { sortNewestFirst } from '../utils/item';
 import { playHaptic } from './haptics';
 import { useFeedback } from './useFeedback';
 
@@ -15,10 +16,7 @@ export function useBatchSelection() {
   const [visibleStatus, setVisibleStatus] = useState<ItemStatus>('active');
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
 
-  const items = useMemo(
-    () => [...itemsById.values()].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
-    [itemsById],
-  );
+  const items = useMemo(() => sortNewestFirst(itemsById.values()), [itemsById]);
   const visibleItems = useMemo(
     () => items.filter((item) => item.status === visibleStatus),
     [items, visibleStatus],

@@ -2,9 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../contexts/AppContext';
 import { saveNewZip, shareNewZip } from '../services/deliverZip';
-import { createPackSource } from '../services/pack/packSource';
+import type { FilePath } from '../services/interfaces';
+import { createPackSource, type PackSource } from '../services/pack/packSource';
 import { saveToPhotoLibrary } from '../services/pack/saveToPhotoLibrary';
 import { writePack } from '../services/pack/writePack';
+import type { TaskOptions } from '../services/TaskOptions';
+import { findItemAfterCleanUp } from '../stores/findItemAfterCleanUp';
 import type { Item } from '../types/item';
 import type { ExportSettings } from '../types/preferences';
 import { getPackFileName } from '../utils/fileNames';
@@ -12,22 +15,28 @@ import { playHaptic } from './haptics';
 import { useFeedback } from './useFeedback';
 import { usePackServices } from './usePackServices';
 import { usePhotoLibraryAccess } from './usePhotoLibraryAccess';
-import { useTask } from './useTask';
+import type { RunTask } from './useTask';
 
-export function useItemExport(item: Item, settings: ExportSettings) {
+export function useItemExport(item: Item, settings: ExportSettings, runTask: RunTask) {
   const { t } = useTranslation();
   const services = usePackServices();
-  const { recordPackExported } = useStores().ratingStore.getState();
+  const stores = useStores();
   const { showToast } = useFeedback();
   const requestPhotoLibraryAccess = usePhotoLibraryAccess();
-  const { activeTask, runTask } = useTask(t('export.failed'));
+  const { recordPackExported } = stores.ratingStore.getState();
+  const fileName = getPackFileName(item.title);
+
+  async function loadSource({ signal }: TaskOptions): Promise<PackSource> {
+    return createPackSource((await findItemAfterCleanUp(stores, item.id, signal)) ?? item);
+  }
+
+  async function writeZip(targetPath: FilePath, options: TaskOptions): Promise<void> {
+    await writePack(services, await loadSource(options), settings, targetPath, options);
+  }
 
   const shareZip = () =>
     runTask(t('export.buildingZip'), async (options) => {
-      const source = createPackSource(item);
-      await shareNewZip(services, getPackFileName(source.title), (path) =>
-        writePack(services, source, settings, path, options),
-      );
+      await shareNewZip(services, fileName, (path) => writeZip(path, options));
       recordPackExported();
     });
 
@@ -37,10 +46,7 @@ export function useItemExport(item: Item, settings: ExportSettings) {
       if (!outputDirectory) {
         return;
       }
-      const source = createPackSource(item);
-      await saveNewZip(services, getPackFileName(source.title), outputDirectory, (path) =>
-        writePack(services, source, settings, path, options),
-      );
+      await saveNewZip(services, fileName, outputDirectory, (path) => writeZip(path, options));
       recordPackExported();
       playHaptic('success');
       showToast(t('export.savedToDirectory', { count: 1 }));
@@ -51,24 +57,20 @@ export function useItemExport(item: Item, settings: ExportSettings) {
       if (!(await requestPhotoLibraryAccess())) {
         return;
       }
+      const source = await loadSource(options);
       const savedImageIds = new Set<string>();
       try {
-        await saveToPhotoLibrary(
-          services,
-          createPackSource(item),
-          settings,
-          savedImageIds,
-          options,
-        );
-        recordPackExported();
-        playHaptic('success');
-      } finally {
-        // Photos saved before a failure or a cancellation stay in the library.
+        await saveToPhotoLibrary(services, source, settings, savedImageIds, options);
+      } catch (error) {
         if (savedImageIds.size > 0) {
-          showToast(t('export.savedToPhotos', { count: savedImageIds.size }));
+          showToast(t('export.partlySavedToPhotos', { count: savedImageIds.size }));
         }
+        throw error;
       }
+      recordPackExported();
+      playHaptic('success');
+      showToast(t('export.savedToPhotos', { count: savedImageIds.size }));
     });
 
-  return { activeTask, shareZip, saveZipToDirectory, saveToPhotos };
+  return { shareZip, saveZipToDirectory, saveToPhotos };
 }

@@ -12,6 +12,11 @@ export interface ActiveTask {
   onCancel?: () => void;
 }
 
+export type RunTask = (
+  title: string,
+  task: (options: TaskOptions) => Promise<void>,
+) => Promise<void>;
+
 /** Runs one cancellable task at a time and shows its failure. Unmounting cancels it. */
 export function useTask(errorTitle: string) {
   const { showError } = useFeedback();
@@ -21,7 +26,7 @@ export function useTask(errorTitle: string) {
   useScreenAwake(activeTask !== null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function runTask(title: string, task: (options: TaskOptions) => Promise<void>) {
+  const runTask: RunTask = async (title, task) => {
     if (controllerRef.current) {
       return;
     }
@@ -41,7 +46,7 @@ export function useTask(errorTitle: string) {
       controllerRef.current = null;
       setActiveTask(null);
     }
-  }
+  };
 
   return { activeTask, runTask };
 }

@@ -53,7 +53,7 @@ export function listBatchPacks(entries: BatchEntry[]): BatchPack[] {
 
 export function createBatchExportStore(
   services: PhotoSavingServices,
-  findItem: (itemId: string) => Item | undefined,
+  findItem: (itemId: string, signal: AbortSignal) => Promise<Item | undefined>,
   { itemIds, settings, destination }: BatchRequest,
 ): BatchExportStore {
   const packDirectory = createTemporaryPath();
@@ -75,7 +75,7 @@ export function createBatchExportStore(
     }
 
     async function exportEntry({ itemId, savedImageIds }: BatchEntry): Promise<void> {
-      const item = findItem(itemId);
+      const item = await findItem(itemId, controller.signal);
       if (!item) {
         set({ entries: get().entries.filter((entry) => entry.itemId !== itemId) });
         return;

@@ -5,7 +5,6 @@ import { renderPromoCard } from '../../imaging/promoCard';
 import { ImageFormat } from '../../imaging/skiaEnums';
 import type { Photo } from '../../types/item';
 import type { ExportSettings } from '../../types/preferences';
-import { hasMask } from '../../utils/edit';
 import {
   allowsTransparency,
   EXPORT_ASPECT_RATIOS,
@@ -70,7 +69,6 @@ export function listPackImages(
   settings: ImageSettings,
 ): PackImage[] {
   const { ratio, format, fitMode, transparent, originalBackgrounds } = settings;
-  const isTransparent = transparent && allowsTransparency(settings);
   const images = source.shots.map<PackImage>(({ photo, slotName }, index) => ({
     id: photo.id,
     fileName: getPhotoFileName(index, slotName, format),
@@ -79,7 +77,7 @@ export function listPackImages(
       renderPhoto(services, source.itemId, photo, {
         ...getExportSize(ratio, longEdge),
         fitMode,
-        transparent: isTransparent && hasMask(photo.edit),
+        transparent: transparent && allowsTransparency(settings),
         originalBackground: originalBackgrounds,
       }),
   }));

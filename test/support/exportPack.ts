@@ -3,7 +3,11 @@ import { readFile } from 'node:fs/promises';
 import type { Download, Page } from '@playwright/test';
 import JSZip from 'jszip';
 
+import type { DownloadDestination } from '../../dev/adapters/downloadFile';
+import type { DirectoryEntry, FilePath } from '../../services/interfaces';
+import { TEMPORARY_DIRECTORY } from '../../services/paths';
 import type { ExportSettings } from '../../types/preferences';
+import { getDevEvents } from './app';
 
 export interface ExportedPack {
   fileName: string;
@@ -67,4 +71,16 @@ export async function exportPack(
   ]);
   await page.getByRole('progressbar', { name: 'Building your pack' }).waitFor({ state: 'hidden' });
   return readDownloadedPack(download);
+}
+
+/** The names of the files that the app handed to `destination`, oldest first. */
+export async function listDeliveredFiles(page: Page, destination: DownloadDestination) {
+  return (await getDevEvents(page, destination)).map((event) => event.detail);
+}
+
+export function listTemporaryEntries(page: Page): Promise<DirectoryEntry[]> {
+  return page.evaluate(
+    (directory) => window.swingtagDev.services.fileStore.listDirectory(directory),
+    TEMPORARY_DIRECTORY as FilePath,
+  );
 }

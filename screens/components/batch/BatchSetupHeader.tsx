@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ExpandableRow } from '../../../components/ExpandableRow';
 import { ExportOptions } from '../../../components/ExportOptions';
-import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Touchable } from '../../../components/Touchable';
 import { MAX_BATCH_ITEMS, MIN_BATCH_ITEMS } from '../../../constants/batch';
 import { SPACING } from '../../../constants/theme';
 import type { BatchSelection } from '../../../hooks/useBatchSelection';
@@ -40,24 +38,13 @@ export const BatchSetupHeader = ({
   return (
     <View style={styles.header}>
       <ListGroup>
-        <Touchable
-          aria-label={`${t('batch.options')}, ${optionsSummary}`}
-          aria-expanded={areOptionsExpanded}
-          haptic="light"
-          onPress={() => setOptionsExpanded(!areOptionsExpanded)}
-        >
-          <ListRow
-            icon="tune-variant"
-            label={t('batch.options')}
-            description={optionsSummary}
-            trailing={
-              <Icon
-                name={areOptionsExpanded ? 'chevron-up' : 'chevron-down'}
-                color="textSecondary"
-              />
-            }
-          />
-        </Touchable>
+        <ExpandableRow
+          icon="tune-variant"
+          label={t('batch.options')}
+          description={optionsSummary}
+          isExpanded={areOptionsExpanded}
+          onChange={setOptionsExpanded}
+        />
       </ListGroup>
       {areOptionsExpanded && (
         <ExportOptions

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { BusyOverlay } from '../../../components/BusyOverlay';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { EmptyState } from '../../../components/EmptyState';
@@ -13,18 +11,21 @@ import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { useExportSettings } from '../../../hooks/useExportSettings';
 import { useItemExport } from '../../../hooks/useItemExport';
+import type { RunTask } from '../../../hooks/useTask';
 import type { Item } from '../../../types/item';
 import { hasSelectedCutout } from '../../../utils/exportSettings';
 import { PackPreviewCard } from './PackPreviewCard';
 
 interface ExportTabProps {
   item: Item;
+  /** Owned by the screen, so that its progress overlay also covers the tabs. */
+  runTask: RunTask;
 }
 
-export const ExportTab = ({ item }: ExportTabProps) => {
+export const ExportTab = ({ item, runTask }: ExportTabProps) => {
   const { t } = useTranslation();
   const { settings, setSettings } = useExportSettings(item.id);
-  const { activeTask, shareZip, saveZipToDirectory, saveToPhotos } = useItemExport(item, settings);
+  const { shareZip, saveZipToDirectory, saveToPhotos } = useItemExport(item, settings, runTask);
 
   if (item.selectedPhotoIds.length === 0) {
     return (
@@ -39,7 +40,7 @@ export const ExportTab = ({ item }: ExportTabProps) => {
   }
 
   return (
-    <View style={styles.tab}>
+    <>
       <ScreenScrollView>
         <PackPreviewCard item={item} settings={settings} />
         <Notice message={t('export.marketplaceRules')} />
@@ -63,11 +64,6 @@ export const ExportTab = ({ item }: ExportTabProps) => {
           <Button label={t('export.exportZip')} onPress={shareZip} />
         </ButtonRow>
       </ScreenFooter>
-      {activeTask && <BusyOverlay {...activeTask} />}
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  tab: { flex: 1 },
-});
