@@ -71,11 +71,7 @@ function readTransferFunction(tag: Uint8Array): TransferFunction | undefined {
   return createTransferFunction([gamma]);
 }
 
-/**
- * Parses a matrix-based RGB profile, such as Display P3 or Adobe RGB, using the red curve for all
- * three channels. Returns undefined for any other kind of profile.
- */
-export function parseColorProfile(iccProfile: Uint8Array): ColorProfile | undefined {
+function readMatrixProfile(iccProfile: Uint8Array): ColorProfile | undefined {
   const rgbToXyz = ['rXYZ', 'gXYZ', 'bXYZ'].flatMap((signature) => {
     const tag = findTag(iccProfile, signature);
     return tag ? readFixedPointNumbers(tag, TAG_HEADER_SIZE, 3) : [];
@@ -83,6 +79,21 @@ export function parseColorProfile(iccProfile: Uint8Array): ColorProfile | undefi
   const curveTag = findTag(iccProfile, 'rTRC');
   const transferFunction = curveTag && readTransferFunction(curveTag);
   return rgbToXyz.length === 9 && transferFunction ? { rgbToXyz, transferFunction } : undefined;
+}
+
+/**
+ * Parses a matrix-based RGB profile, such as Display P3 or Adobe RGB, using the red curve for all
+ * three channels. Returns undefined for any other kind, and when an offset is out of bounds.
+ */
+export function parseColorProfile(iccProfile: Uint8Array): ColorProfile | undefined {
+  try {
+    return readMatrixProfile(iccProfile);
+  } catch (error) {
+    if (error instanceof RangeError) {
+      return undefined;
+    }
+    throw error;
+  }
 }
 
 function listCoefficients(profile: ColorProfile): number[] {

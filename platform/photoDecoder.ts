@@ -1,7 +1,9 @@
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
+import { getSupersamplingFactor, planDownscaleSteps } from '../imaging/downscaleSteps';
 import {
   type PhotoDecoder,
   WORKING_COPY_JPEG_QUALITY,
@@ -31,15 +33,20 @@ export function createNativePhotoDecoder(fileStore: FileStore): PhotoDecoder {
   return {
     async createUprightCopy({ sourcePath, outputFormat, maxLongEdge }) {
       const uri = await fileStore.getUri(sourcePath);
+      // Glide resizes bilinearly, so on Android it stops early and the planned steps finish.
+      const factor = Platform.OS === 'android' ? getSupersamplingFactor(maxLongEdge) : 1;
+      const maxSize = { maxWidth: maxLongEdge * factor, maxHeight: maxLongEdge * factor };
       const sharedObjects: { release(): void }[] = [];
       try {
         // The manipulator decodes a URI at full size, which takes 800 MB for 200 megapixels.
-        const maxSize = { maxWidth: maxLongEdge, maxHeight: maxLongEdge };
-        const downscaledImage = await Image.loadAsync({ uri }, maxSize);
-        sharedObjects.push(downscaledImage);
+        const decodedImage = await Image.loadAsync({ uri }, maxSize);
+        sharedObjects.push(decodedImage);
         // On iOS this applies the orientation. On Android, Glide applied it while decoding.
-        const context = ImageManipulator.manipulate(downscaledImage);
+        const context = ImageManipulator.manipulate(decodedImage);
         sharedObjects.push(context);
+        for (const size of planDownscaleSteps(decodedImage, maxLongEdge)) {
+          context.resize(size);
+        }
         const uprightImage = await context.renderAsync();
         sharedObjects.push(uprightImage);
         return await encodeImage(uprightImage, outputFormat);

@@ -3,7 +3,7 @@ import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getButton, openApp } from '../test/support/app';
-import { createPhonePage, launchBrowser, startAppServer } from '../test/support/browser';
+import { createPhonePage, withBrowserApp } from '../test/support/browser';
 import { exportPack } from '../test/support/exportPack';
 import { chooseImportFiles } from '../test/support/importFiles';
 
@@ -38,24 +38,19 @@ async function checkPhoto(page: Page, inputPath: string): Promise<CheckResult> {
 async function checkPhotos(inputDirectory: string, outputDirectory: string): Promise<void> {
   const entries = await readdir(inputDirectory, { withFileTypes: true });
   await mkdir(outputDirectory, { recursive: true });
-  const server = await startAppServer();
-  const browser = await launchBrowser();
-  try {
+  await withBrowserApp(async (browser, url) => {
     for (const { name } of entries.filter((entry) => !entry.isDirectory())) {
       const outputStem = path.join(outputDirectory, name);
       await rm(`${outputStem}.zip`, { force: true });
       await rm(`${outputStem}.txt`, { force: true });
 
-      const page = await createPhonePage(browser, server.url);
+      const page = await createPhonePage(browser, url);
       const result = await checkPhoto(page, path.join(inputDirectory, name));
       await page.context().close();
       await writeFile(`${outputStem}.${result.extension}`, result.content);
       console.log(`${name}: ${result.extension === 'zip' ? 'exported' : 'refused'}`);
     }
-  } finally {
-    await browser.close();
-    await server.close();
-  }
+  });
 }
 
 const [inputDirectory, outputDirectory] = process.argv.slice(2);

@@ -1,7 +1,7 @@
 import { i18n } from '../locales/i18n';
 import type { Item, Photo, ShotSlot } from '../types/item';
 import { findPhotoSlot } from './checklist';
-import { getDisplayTitle } from './item';
+import { getDisplayTitle, sortNewestFirst } from './item';
 import { getSelectedPhotos } from './selection';
 
 export interface OverlayPhoto {
@@ -14,10 +14,6 @@ export function getOverlayCaption({ item, photo }: OverlayPhoto) {
     slotName: findPhotoSlot(item, photo)?.name ?? i18n.t('camera.overlay.noSlot'),
     title: getDisplayTitle(item),
   };
-}
-
-function sortNewestFirst(items: Iterable<Item>): Item[] {
-  return [...items].sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1));
 }
 
 export function listOverlayPhotos(items: Iterable<Item>): OverlayPhoto[] {

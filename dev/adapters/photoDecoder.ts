@@ -1,28 +1,36 @@
 import { WHITE_BACKDROP_HEX } from '../../constants/backdrops';
+import { planDownscaleSteps } from '../../imaging/downscaleSteps';
 import {
   type DecodeRequest,
   type PhotoDecoder,
   WORKING_COPY_JPEG_QUALITY,
 } from '../../services/import/PhotoDecoder';
 import type { FileStore } from '../../services/interfaces';
+import type { Size } from '../../types/geometry';
 import { decodeHeic } from './decodeHeic';
 
-function drawDownscaled(bitmap: ImageBitmap, request: DecodeRequest): OffscreenCanvas {
-  const scale = Math.min(1, request.maxLongEdge / Math.max(bitmap.width, bitmap.height));
-  const width = Math.max(1, Math.round(bitmap.width * scale));
-  const height = Math.max(1, Math.round(bitmap.height * scale));
+function drawResized(source: CanvasImageSource, { width, height }: Size, flattenOnWhite: boolean) {
   const canvas = new OffscreenCanvas(width, height);
-  // A software canvas has no texture size limit.
+  // This option selects a software canvas, which has no texture size limit.
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) {
     throw new Error(`getContext failed: width=${width} height=${height}`);
   }
-  if (request.outputFormat === 'jpeg') {
+  if (flattenOnWhite) {
     context.fillStyle = WHITE_BACKDROP_HEX;
     context.fillRect(0, 0, width, height);
   }
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(bitmap, 0, 0, width, height);
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(source, 0, 0, width, height);
+  return canvas;
+}
+
+function drawDownscaled(bitmap: ImageBitmap, request: DecodeRequest): OffscreenCanvas {
+  const [firstSize = bitmap, ...laterSizes] = planDownscaleSteps(bitmap, request.maxLongEdge);
+  let canvas = drawResized(bitmap, firstSize, request.outputFormat === 'jpeg');
+  for (const size of laterSizes) {
+    canvas = drawResized(canvas, size, false);
+  }
   return canvas;
 }
 

@@ -1,8 +1,10 @@
+import { isSrgb, parseColorProfile } from '../../imaging/colorProfile';
 import { AppError } from '../../types/errors';
 import type { Photo } from '../../types/item';
 import type { FilePath, FileStore, Services } from '../interfaces';
 import { createTemporaryPath, getDerivedPhotoDirectory, getItemFilePath } from '../paths';
 import { discardPaths } from '../temporaryFiles';
+import { extractJpegProfile } from './containers/jpeg';
 import { createSrgbCopy } from './createSrgbCopy';
 import type { DecodeRequest, WorkingCopyFormat } from './PhotoDecoder';
 
@@ -64,6 +66,37 @@ export async function writeWorkingCopy(
   return bytes;
 }
 
+async function resolveOriginalPath(
+  fileStore: FileStore,
+  itemId: string,
+  photo: Photo,
+): Promise<FilePath> {
+  const path = getItemFilePath(itemId, photo.originalUri);
+  if (!(await fileStore.exists(path))) {
+    throw new AppError('photoMissing');
+  }
+  return path;
+}
+
+/** Whether a large copy would hold the same pixels as the original. */
+async function isOriginalSufficient(
+  fileStore: FileStore,
+  itemId: string,
+  photo: Photo,
+): Promise<boolean> {
+  const longEdge = Math.max(photo.width, photo.height);
+  if (photo.originalFormat !== 'jpeg' || longEdge > WORKING_COPY_LEVELS.large) {
+    return false;
+  }
+  const bytes = await fileStore.readBytes(await resolveOriginalPath(fileStore, itemId, photo));
+  const extraction = extractJpegProfile(bytes);
+  if (!extraction) {
+    return true;
+  }
+  const profile = parseColorProfile(extraction.iccProfile);
+  return profile !== undefined && isSrgb(profile);
+}
+
 /** The small level is derived from the medium one, which avoids decoding the original twice. */
 async function resolveSource(
   services: ImportServices,
@@ -75,16 +108,15 @@ async function resolveSource(
     const sourcePath = await ensureWorkingCopy(services, itemId, photo, WORKING_COPY_LEVELS.medium);
     return { sourcePath, sourceFormat: getWorkingCopyFormat(photo) };
   }
-  const sourcePath = getItemFilePath(itemId, photo.originalUri);
-  if (!(await services.fileStore.exists(sourcePath))) {
-    throw new AppError('photoMissing');
-  }
+  const sourcePath = await resolveOriginalPath(services.fileStore, itemId, photo);
   return { sourcePath, sourceFormat: photo.originalFormat };
 }
 
 /**
  * Returns the path of the smallest upright sRGB copy that covers `minLongEdge`, and builds it when
  * it is absent. Does not enqueue. Rejects with `photoMissing` when it cannot be rebuilt.
+ *
+ * The large level may be the original itself, whose EXIF orientation Skia applies while decoding.
  */
 export async function ensureWorkingCopy(
   services: ImportServices,
@@ -92,6 +124,11 @@ export async function ensureWorkingCopy(
   photo: Photo,
   minLongEdge: number,
 ): Promise<FilePath> {
+  const isLarge = selectLevel(photo, minLongEdge) === WORKING_COPY_LEVELS.large;
+  if (isLarge && (await isOriginalSufficient(services.fileStore, itemId, photo))) {
+    return getItemFilePath(itemId, photo.originalUri);
+  }
+
   const path = getWorkingCopyPath(itemId, photo, minLongEdge);
 
   async function buildIfAbsent(): Promise<void> {

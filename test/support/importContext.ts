@@ -1,29 +1,17 @@
 import { ensureWorkingCopy } from '../../services/import/workingCopy';
-import { createRecordStores } from '../../stores/createRecordStores';
 import { importPhoto } from '../../stores/importPhoto';
 import type { Photo } from '../../types/item';
 import { getDefaultTemplate } from '../../utils/defaultPreferences';
 import { createItem } from '../../utils/item';
-import { createMemoryFileStore, createMemoryKeyValueStore } from './memoryStorage';
+import { createDataUri, createDevice, startApp } from './device';
 import { createNodePhotoDecoder } from './photoDecoder';
 import { loadSkia } from './skia';
 
-export function createDataUri(bytes: Uint8Array): string {
-  return `data:application/octet-stream;base64,${Buffer.from(bytes).toString('base64')}`;
-}
-
 /** One empty item in memory, with the real stores, Skia and a real decoder. */
 export async function createImportContext() {
-  const fileStore = createMemoryFileStore();
-  const services = {
-    skia: await loadSkia(),
-    fileStore,
-    keyValueStore: createMemoryKeyValueStore(),
-    photoDecoder: createNodePhotoDecoder(fileStore),
-  };
-  const { itemStore } = createRecordStores(services, 'cm');
-  await itemStore.getState().load();
-  await itemStore.getState().waitUntilLoaded();
+  const { fileStore, itemStore } = await startApp(createDevice());
+  const photoDecoder = createNodePhotoDecoder(fileStore);
+  const services = { skia: await loadSkia(), fileStore, photoDecoder };
   const item = createItem(getDefaultTemplate(), 'cm');
   await itemStore.getState().addItem(item);
 

@@ -117,3 +117,12 @@ test('a gamma profile, Adobe RGB, maps its encoding of sRGB red back to red', as
   ];
   expect(await convertPixel([219, 0, 0], createGammaProfile(colorants, 2.2))).toEqual([255, 0, 0]);
 });
+
+test('a profile cut off before its tags is ignored', async () => {
+  const { icc } = await sharp(await createP3Photo('jpeg')).metadata();
+  fc.assert(
+    fc.property(fc.nat(200), (length) => {
+      expect(parseColorProfile(icc!.subarray(0, length))).toBeUndefined();
+    }),
+  );
+});

@@ -2,7 +2,8 @@ import { beforeEach, expect, test, vi } from 'vitest';
 
 import { importFiles, type ImportFilesRequest } from '../../stores/importFiles';
 import { findPhotoSlot, setSlotSkipped } from '../../utils/checklist';
-import { createDataUri, createImportContext, type ImportContext } from '../support/importContext';
+import { createDataUri } from '../support/device';
+import { createImportContext, type ImportContext } from '../support/importContext';
 import { createQuadrantPhoto } from '../support/quadrantPhotos';
 
 const VALID_FILE = {

@@ -1,25 +1,18 @@
 import { expect, test } from 'vitest';
 
 import type { Item } from '../../types/item';
-import { createId } from '../../utils/createId';
 import { getDefaultTemplate } from '../../utils/defaultPreferences';
 import { createItem } from '../../utils/item';
 import { addPhoto } from '../../utils/itemPhotos';
 import { findPreviousSlotPhoto, listOverlayPhotos } from '../../utils/overlayPhotos';
 import { deselectPhoto } from '../../utils/selection';
+import { buildPhoto } from '../support/buildItem';
 
 function createShotItem(dayOfMonth: number, slotNames: string[]): Item {
   const emptyItem = createItem(getDefaultTemplate(), 'cm', new Date(2025, 0, dayOfMonth));
-  const photos = slotNames.map((slotName) => ({
-    id: createId(),
-    slotId: emptyItem.slots.find((slot) => slot.name === slotName)!.id,
-    originalUri: 'original.jpeg',
-    originalFormat: 'jpeg' as const,
-    width: 3,
-    height: 4,
-    hasLocation: false,
-    createdAt: emptyItem.createdAt,
-  }));
+  const photos = slotNames.map((slotName) =>
+    buildPhoto({ slotId: emptyItem.slots.find((slot) => slot.name === slotName)!.id }),
+  );
   return photos.reduce(addPhoto, emptyItem);
 }
 

@@ -1,10 +1,12 @@
 import sharp from 'sharp';
 import { beforeEach, expect, test, vi } from 'vitest';
 
+import { withDisposal } from '../../imaging/disposal';
+import { decodeImage } from '../../imaging/images';
 import { DERIVED_DIRECTORY, getItemFilePath } from '../../services/paths';
 import type { Photo } from '../../types/item';
 import { createImportContext, type ImportContext } from '../support/importContext';
-import { createQuadrantPhoto } from '../support/quadrantPhotos';
+import { createQuadrantPhoto, measureQuadrantError } from '../support/quadrantPhotos';
 
 let context: ImportContext;
 let photo: Photo;
@@ -39,6 +41,29 @@ test('thumbnails and exports need no decoding after the import', async () => {
   await context.readWorkingCopy(photo, 512);
   await context.readWorkingCopy(photo, 2048);
   expect(decodeSpy).not.toHaveBeenCalled();
+});
+
+test('an sRGB JPEG within 4096 px is its own large level', async () => {
+  const original = await createQuadrantPhoto(3000, 200).withIccProfile('srgb').jpeg().toBuffer();
+  const largeLevel = await context.readWorkingCopy(await context.importBytes(original), 4096);
+  expect(original.equals(largeLevel)).toBe(true);
+});
+
+test('the large level of a sideways JPEG is upright in Skia', async () => {
+  const { skia } = context.services;
+  const original = createQuadrantPhoto(200, 3000).rotate(270).withMetadata({ orientation: 6 });
+  const sidewaysPhoto = await context.importBytes(await original.jpeg().toBuffer());
+
+  const largeLevel = await context.readWorkingCopy(sidewaysPhoto, 4096);
+
+  const png = withDisposal((track) => track(decodeImage(skia, largeLevel)).encodeToBytes());
+  expect(await measureQuadrantError(png)).toBeLessThan(5);
+});
+
+test('the large level of a Display P3 JPEG is converted', async () => {
+  const original = await createQuadrantPhoto(2100, 64).withIccProfile('p3').jpeg().toBuffer();
+  const largeLevel = await context.readWorkingCopy(await context.importBytes(original), 4096);
+  expect(await measureQuadrantError(largeLevel)).toBeLessThan(5);
 });
 
 test('concurrent requests share one build', async () => {

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useWorkingCopyUri } from '../../../hooks/useWorkingCopyUri';
 import { getOverlayCaption, type OverlayPhoto } from '../../../utils/overlayPhotos';
@@ -17,6 +17,7 @@ interface OverlayImageProps {
 export const OverlayImage = ({ overlayPhoto, opacity, quarterTurns }: OverlayImageProps) => {
   const { t } = useTranslation();
   const { value: uri } = useWorkingCopyUri(overlayPhoto.item.id, overlayPhoto.photo);
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   if (uri === undefined) {
     return null;
   }
@@ -29,12 +30,13 @@ export const OverlayImage = ({ overlayPhoto, opacity, quarterTurns }: OverlayIma
         aria-label={t('camera.overlay.image', getOverlayCaption(overlayPhoto))}
         style={[
           quarterTurns % 2 === 0 ? styles.upright : styles.sideways,
-          { opacity, transform: [{ rotate: `${quarterTurns * 90}deg` }] },
+          { transform: [{ rotate: `${quarterTurns * 90}deg` }] },
+          opacityStyle,
         ]}
       >
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           contentFit="cover"
           cachePolicy="none"
           style={styles.upright}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
+import { LabeledIconButton } from '../../../components/LabeledIconButton';
 import { Touchable } from '../../../components/Touchable';
 import { COMPACT_FONT_SCALE, RADIUS, SPACING, type Theme } from '../../../constants/theme';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
@@ -11,25 +11,6 @@ import type { ShotSequence } from '../../../hooks/useShotSequence';
 const SHUTTER_SIZE = 80;
 const SHUTTER_RING_WIDTH = 4;
 const TILE_SIZE = 60;
-
-interface ActionTileProps {
-  icon: IconName;
-  label: string;
-  isDisabled: boolean;
-  onPress: () => void;
-}
-
-const ActionTile = ({ icon, label, ...touchableProps }: ActionTileProps) => {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <Touchable {...touchableProps} aria-label={label} haptic="light" style={styles.tile}>
-      <Icon name={icon} />
-      <AppText variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-};
 
 interface ShutterBarProps {
   hint: string;
@@ -58,7 +39,9 @@ export const ShutterBar = ({
       </AppText>
       <View style={styles.controls}>
         {isShootAll && (
-          <ActionTile
+          <LabeledIconButton
+            color="text"
+            style={styles.tile}
             icon="camera-retake-outline"
             label={t('camera.retake')}
             isDisabled={isBusy || isSaving || isRetaking || !lastPhoto}
@@ -74,7 +57,9 @@ export const ShutterBar = ({
           <View style={styles.shutterDisc} />
         </Touchable>
         {isShootAll && (
-          <ActionTile
+          <LabeledIconButton
+            color="text"
+            style={styles.tile}
             icon={isRetaking ? 'check' : 'skip-next-outline'}
             label={t(isRetaking ? 'camera.keep' : 'camera.skip')}
             isDisabled={isBusy}
