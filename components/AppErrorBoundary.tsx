@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { Theme } from '../constants/theme';
 import { useThemedStyles } from '../contexts/ThemeContext';
+import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
 import { ScreenScrollView } from './ScreenScrollView';
 
@@ -19,6 +20,9 @@ const ErrorFallback = ({ resetErrorBoundary }: FallbackProps) => {
   return (
     <SafeAreaView role="main" edges={['top', 'left', 'right']} style={styles.screen}>
       <ScreenScrollView contentContainerStyle={styles.content}>
+        <AppText role="heading" variant="header" isCentered>
+          {t('common.appName')}
+        </AppText>
         <EmptyState
           icon="alert-circle-outline"
           title={t('storage.crash.title')}

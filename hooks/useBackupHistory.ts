@@ -3,11 +3,12 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../contexts/AppContext';
 import { getItemsChangedSince, isBackupReminderDue } from '../utils/backupReminder';
+import { useFocusedItemState } from './useFocusedItemState';
 
 export function useBackupHistory() {
-  const { backupStore, itemStore } = useStores();
+  const { backupStore } = useStores();
   const history = useStore(backupStore, (state) => state.history);
-  const items = useStore(itemStore, (state) => state.items);
+  const { items } = useFocusedItemState();
   useEffect(() => void backupStore.getState().loadHistory(), [backupStore]);
 
   return {

@@ -3,9 +3,11 @@ import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-sys
 import type { FilePath, FileStore } from '../services/interfaces';
 import { mapReadError, mapWriteError } from '../services/storageErrors';
 
+/** `Paths.join` would leave `[`, `]` and `^` unescaped, which Android's `URI.create` rejects. */
 function resolveUri(path: FilePath): string {
-  const [root, ...segments] = path.split('/');
-  return Paths.join(root === 'documents' ? Paths.document : Paths.cache, ...segments);
+  const [rootName, ...segments] = path.split('/');
+  const root = rootName === 'documents' ? Paths.document : Paths.cache;
+  return root.uri + segments.map(encodeURIComponent).join('/');
 }
 
 /** `exists` is false on a `File` that names a directory, and on a `Directory` that names a file. */

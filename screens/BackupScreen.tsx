@@ -18,7 +18,7 @@ export const BackupScreen = () => {
   return (
     <Screen
       title={t('backup.title')}
-      overlay={activeTask && <BusyOverlay {...activeTask} />}
+      overlay={activeTask && <BusyOverlay {...activeTask} subtitle={t('backup.keepOpen')} />}
       footer={
         restore.preview && (
           <ButtonRow>

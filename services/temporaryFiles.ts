@@ -1,5 +1,4 @@
 import type { FilePath, FileStore } from './interfaces';
-import { STAGING_DIRECTORY, TEMPORARY_DIRECTORY } from './paths';
 
 /** Removes staged or temporary paths. Never rejects: the next start sweeps whatever remains. */
 export async function discardPaths(fileStore: FileStore, paths: readonly FilePath[]) {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { commitRestore } from '../services/backup/commitRestore';
+import { findRepairableItemIds } from '../services/backup/missingFiles';
 import type { OpenedBackup } from '../services/backup/openBackup';
 import { writeBackup } from '../services/backup/writeBackup';
 import type { FilePath } from '../services/interfaces';
@@ -62,7 +63,7 @@ export function createBackupStore(
     const phone = {
       items,
       protectedItemIds: new Set([...loadReport.unreadable, ...loadReport.newer]),
-      repairableItemIds: backup.repairableItemIds,
+      repairableItemIds: findRepairableItemIds(items, backup.filesNotOnPhone),
       preferences: recordStatus === 'newer' ? undefined : preferences,
       defaultSettings: preferencesStore.getInitialState().preferences.settings,
       isPro,
@@ -72,7 +73,7 @@ export function createBackupStore(
 
   async function commitAndReload(request: RestoreRequest, options?: TaskOptions) {
     const plan = previewRestore(request);
-    await commitRestore(storage, request.backup.files, plan, options);
+    await commitRestore(storage, request.backup, plan, options);
     await itemStore.getState().load();
     if (itemStore.getState().loadStatus === 'failed') {
       throw new AppError('restoreUnfinished');
@@ -118,9 +119,9 @@ export function createBackupStore(
       if (saveStore.getState().saveError !== undefined) {
         throw saveStore.getState().saveError;
       }
-      const isWholeRail = request.mode === 'replace' || itemStore.getState().items.size === 0;
+      const coversEveryItem = request.mode === 'replace' || itemStore.getState().items.size === 0;
       const plan = await runExclusive(() => commitAndReload(request, options));
-      if (isWholeRail) {
+      if (coversEveryItem) {
         await get().updateHistory({ lastBackupAt: request.backup.manifest.createdAt });
       }
       return plan;

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { commitItem } from '../services/records/commitRecord';
@@ -77,6 +78,8 @@ export function createItemStore(
 ): ItemStore {
   const { fileStore } = storage;
   const { runExclusive, scheduleSave } = saveStore.getState();
+  /** Two replays of the restore journal at once would remove each other's files. */
+  const runLoad = pLimit(1);
   /** Keeps a load in progress from bringing a deleted item back. */
   let deletedIds = new Set<string>();
 
@@ -88,7 +91,9 @@ export function createItemStore(
       set({ items: new Map(get().items).set(item.id, item) });
     }
 
-    async function loadItems() {
+    async function loadRecords() {
+      deletedIds = new Set(await replayJournal(storage));
+      await preferencesStore.getState().load();
       const keyedIds = await listKeyedItemIds(storage);
       const firstIds = keyedIds.slice(0, FIRST_PAGE_SIZE);
       const firstResults = (await readItems(storage, firstIds)).filter(isNotDeleted);
@@ -113,13 +118,7 @@ export function createItemStore(
       async load() {
         const isFirstLoad = get().loadStatus === 'loading';
         const leftovers = isFirstLoad && (await findLeftovers(fileStore).catch(ignoreError));
-        try {
-          deletedIds = new Set(await replayJournal(storage));
-          await preferencesStore.getState().load();
-          await loadItems();
-        } catch {
-          set({ items: new Map(), loadStatus: 'failed' });
-        }
+        await runLoad(loadRecords).catch(() => set({ items: new Map(), loadStatus: 'failed' }));
         if (leftovers) {
           await sweepLeftovers(fileStore, leftovers, getItem).catch(ignoreError);
         }

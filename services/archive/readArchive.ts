@@ -27,14 +27,19 @@ function toArchiveEntry(entry: FileEntry): ArchiveEntry {
   };
 }
 
-/** Calls `visitEntry` for each file in the ZIP. Entries can be read until `handle` is closed. */
+/**
+ * Calls `visitEntry` for each file in the ZIP. An entry can be read until `handle` is closed, but
+ * holds about 10 KB of memory, so callers must not keep them all.
+ */
 export async function visitArchiveEntries(
   handle: FileReadHandle,
-  visitEntry: (entry: ArchiveEntry) => Promise<void>,
+  visitEntry: (entry: ArchiveEntry, entryIndex: number) => Promise<void>,
 ): Promise<void> {
+  let entryIndex = 0;
   for await (const entry of new ZipReader(new FileHandleReader(handle)).getEntriesGenerator()) {
     if (!entry.directory) {
-      await visitEntry(toArchiveEntry(entry));
+      await visitEntry(toArchiveEntry(entry), entryIndex);
     }
+    entryIndex += 1;
   }
 }

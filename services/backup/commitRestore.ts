@@ -1,6 +1,7 @@
 import { getItemFileNames } from '../../utils/itemFiles';
 import type { PlannedItem, RestorePlan } from '../../utils/restorePlan';
 import { throwIfCancelled } from '../../utils/scheduling';
+import { visitArchiveEntries } from '../archive/readArchive';
 import { createCheckpoint } from '../checkpoint';
 import { withHandle } from '../fileHandles';
 import type { FilePath, FileStore } from '../interfaces';
@@ -16,41 +17,46 @@ import {
 import { assertFreeSpace } from '../storageErrors';
 import { discardPaths } from '../temporaryFiles';
 import { mapArchiveError } from './mapArchiveError';
-import type { ArchivedFile } from './openBackup';
+import type { ArchivedFile, OpenedBackup } from './openBackup';
 
 function getStagedPath(journal: FilePath, itemId: string, fileName: string): FilePath {
   return `${getStagedDirectory(journal, getItemLocation(itemId))}/${fileName}`;
 }
 
 function sumSizes(files: ArchivedFile[]): number {
-  return files.reduce((total, file) => total + file.entry.size, 0);
+  return files.reduce((total, file) => total + file.size, 0);
 }
 
 /** Reads every file to check its CRC, and stages those that belong to a planned item. */
 async function unpackFiles(
   fileStore: FileStore,
   journal: FilePath,
-  files: ArchivedFile[],
+  { handle, files }: OpenedBackup,
   plan: RestorePlan,
   options: TaskOptions,
 ) {
   const targetIds = new Map(plan.items.map(({ backupItemId, item }) => [backupItemId, item.id]));
   await assertFreeSpace(fileStore, sumSizes(files.filter((file) => targetIds.has(file.itemId))));
   const passCheckpoint = createCheckpoint(options, sumSizes(files));
+  const filesByEntryIndex = new Map(files.map((file) => [file.entryIndex, file]));
 
-  for (const { itemId, fileName, entry } of files) {
-    const targetId = targetIds.get(itemId);
-    if (targetId === undefined) {
-      await entry.read((chunk) => passCheckpoint(chunk.length));
-      continue;
+  await visitArchiveEntries(handle, async (entry, entryIndex) => {
+    const file = filesByEntryIndex.get(entryIndex);
+    if (!file) {
+      return passCheckpoint();
     }
-    await withHandle(fileStore.openWriter(getStagedPath(journal, targetId, fileName)), (output) =>
+    const targetId = targetIds.get(file.itemId);
+    if (targetId === undefined) {
+      return entry.read((chunk) => passCheckpoint(chunk.length));
+    }
+    const targetPath = getStagedPath(journal, targetId, file.fileName);
+    return withHandle(fileStore.openWriter(targetPath), (output) =>
       entry.read(async (chunk) => {
         await passCheckpoint(chunk.length);
         await output.write(chunk);
       }),
     );
-  }
+  });
 }
 
 /** Stages the files that `item` references and that only the phone has. */
@@ -77,7 +83,7 @@ async function copyPhoneFiles(
  */
 export async function commitRestore(
   storage: RecordStorage,
-  files: ArchivedFile[],
+  backup: OpenedBackup,
   plan: RestorePlan,
   options: TaskOptions = {},
 ): Promise<void> {
@@ -85,18 +91,18 @@ export async function commitRestore(
   const journal = createStagingPath();
   const passCheckpoint = createCheckpoint({ signal: options.signal });
   try {
-    await mapArchiveError('damaged', () => unpackFiles(fileStore, journal, files, plan, options));
+    await mapArchiveError('damaged', () => unpackFiles(fileStore, journal, backup, plan, options));
     for (const plannedItem of plan.items) {
       await passCheckpoint();
       await copyPhoneFiles(fileStore, journal, plannedItem);
-      await stageRecord(fileStore, journal, getItemLocation(plannedItem.item.id), plannedItem.item);
+      await stageRecord(storage, journal, getItemLocation(plannedItem.item.id), plannedItem.item);
     }
     for (const itemId of plan.removedItemIds) {
       await passCheckpoint();
       await stageDelete(fileStore, journal, getItemLocation(itemId));
     }
     if (plan.preferences) {
-      await stageRecord(fileStore, journal, PREFERENCES_LOCATION, plan.preferences);
+      await stageRecord(storage, journal, PREFERENCES_LOCATION, plan.preferences);
     }
     throwIfCancelled(options.signal);
     options.onProgress?.(1);

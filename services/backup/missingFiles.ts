@@ -1,7 +1,8 @@
+import type { Item } from '../../types/item';
 import { createCheckpoint } from '../checkpoint';
 import type { FileStore } from '../interfaces';
 import { getItemFilePath } from '../paths';
-import type { BackupFile } from './format';
+import { listBackupFiles, type BackupFile } from './format';
 
 /** Returns those of `files` that this phone does not have. */
 export async function findMissingFiles(
@@ -18,4 +19,16 @@ export async function findMissingFiles(
     }
   }
   return missingFiles;
+}
+
+/** The ids of the `phoneItems` that reference one of `filesNotOnPhone`. */
+export function findRepairableItemIds(
+  phoneItems: ReadonlyMap<string, Item>,
+  filesNotOnPhone: readonly BackupFile[],
+): Set<string> {
+  const entryNames = new Set(filesNotOnPhone.map((file) => file.entryName));
+  const repairableFiles = listBackupFiles([...phoneItems.values()]).filter((file) =>
+    entryNames.has(file.entryName),
+  );
+  return new Set(repairableFiles.map((file) => file.itemId));
 }

@@ -13,60 +13,73 @@ import { readManifest } from './readManifest';
 /** A pack's numbered photo, or a pack inside a batch's ZIP. */
 const PACK_ENTRY_NAME = /(^|\/)\d\d_[^/]+\.(jpg|png)$|^[^/]+\.zip$/;
 
-export type ArchivedFile = BackupFile & { entry: ArchiveEntry };
+interface EntrySummary {
+  entryIndex: number;
+  size: number;
+}
+
+export type ArchivedFile = BackupFile & EntrySummary;
 
 export interface OpenedBackup {
+  handle: FileReadHandle;
   manifest: Manifest;
   /** Every file that the manifest references and does not list as missing. */
   files: ArchivedFile[];
-  /** The items that have a file in the backup which this phone lacks. */
-  repairableItemIds: Set<string>;
-  /** Releases the file handle and removes the app's copy of the ZIP. */
+  /** Those of `files` that this phone does not have. */
+  filesNotOnPhone: BackupFile[];
+  /** Closes `handle` and removes the app's copy of the ZIP. */
   close(): Promise<void>;
 }
 
-type EntriesByName = Map<string, ArchiveEntry>;
+interface ArchiveListing {
+  summaries: Map<string, EntrySummary>;
+  manifestEntry: ArchiveEntry;
+}
 
-async function readEntries(handle: FileReadHandle, signal?: AbortSignal): Promise<EntriesByName> {
+async function listArchive(handle: FileReadHandle, signal?: AbortSignal): Promise<ArchiveListing> {
   const passCheckpoint = createCheckpoint({ signal });
-  const entries: EntriesByName = new Map();
-  await visitArchiveEntries(handle, async (entry) => {
+  const summaries = new Map<string, EntrySummary>();
+  let manifestEntry: ArchiveEntry | undefined;
+
+  await visitArchiveEntries(handle, async (entry, entryIndex) => {
     await passCheckpoint();
     if (!entry.name.startsWith('__MACOSX/')) {
-      entries.set(entry.name, entry);
+      summaries.set(entry.name, { entryIndex, size: entry.size });
     }
-    if (entries.size > BACKUP_LIMITS.fileCount) {
+    if (summaries.size > BACKUP_LIMITS.fileCount) {
       throw new UnreadableBackupError('overLimit');
     }
+    // Zipping a backup again can wrap it in directories, so the outermost manifest is the one.
+    const isManifest = `/${entry.name}`.endsWith(`/${MANIFEST_NAME}`);
+    if (isManifest && entry.name.length < (manifestEntry?.name.length ?? Infinity)) {
+      manifestEntry = entry;
+    }
   });
-  return entries;
-}
 
-/** Zipping a backup again can wrap it in directories, so the manifest may be at any depth. */
-function findManifestEntry(entries: EntriesByName): ArchiveEntry {
-  const [manifestEntry] = [...entries.values()]
-    .filter((entry) => `/${entry.name}`.endsWith(`/${MANIFEST_NAME}`))
-    .sort((first, second) => first.name.length - second.name.length);
   if (!manifestEntry) {
-    const isPack = [...entries.keys()].some((name) => PACK_ENTRY_NAME.test(name));
+    const isPack = [...summaries.keys()].some((name) => PACK_ENTRY_NAME.test(name));
     throw new UnreadableBackupError(isPack ? 'listingPack' : 'notBackup');
   }
-  return manifestEntry;
+  return { summaries, manifestEntry };
 }
 
-function findFiles(entries: EntriesByName, manifest: Manifest, prefix: string): ArchivedFile[] {
+function findFiles(
+  { summaries, manifestEntry }: ArchiveListing,
+  manifest: Manifest,
+): ArchivedFile[] {
+  const prefix = manifestEntry.name.slice(0, -MANIFEST_NAME.length);
   const missingNames = new Set(manifest.missingFiles);
   return listBackupFiles(manifest.items)
     .filter((file) => !missingNames.has(file.entryName))
     .map((file) => {
-      const entry = entries.get(prefix + file.entryName);
-      if (!entry) {
+      const summary = summaries.get(prefix + file.entryName);
+      if (!summary) {
         throw new UnreadableBackupError('incomplete');
       }
-      if (entry.size > BACKUP_LIMITS.fileBytes) {
+      if (summary.size > BACKUP_LIMITS.fileBytes) {
         throw new UnreadableBackupError('overLimit');
       }
-      return { ...file, entry };
+      return { ...file, ...summary };
     });
 }
 
@@ -88,13 +101,11 @@ export async function openBackup(
     await fileStore.importFile(sourceUri, path);
     const handle = await fileStore.openReader(path);
     openHandle = handle;
-    const entries = await mapArchiveError('notZip', () => readEntries(handle, signal));
-    const manifestEntry = findManifestEntry(entries);
-    const manifest = await readManifest(manifestEntry, signal);
-    const files = findFiles(entries, manifest, manifestEntry.name.slice(0, -MANIFEST_NAME.length));
-    const missingFiles = await findMissingFiles(fileStore, files, signal);
-    const repairableItemIds = new Set(missingFiles.map((file) => file.itemId));
-    return { manifest, files, repairableItemIds, close };
+    const listing = await mapArchiveError('notZip', () => listArchive(handle, signal));
+    const manifest = await readManifest(listing.manifestEntry, signal);
+    const files = findFiles(listing, manifest);
+    const filesNotOnPhone = await findMissingFiles(fileStore, files, signal);
+    return { handle, manifest, files, filesNotOnPhone, close };
   } catch (error) {
     await close();
     throw error;

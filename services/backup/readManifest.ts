@@ -9,9 +9,11 @@ import {
 import type { ArchiveEntry } from '../archive/readArchive';
 import { createCheckpoint } from '../checkpoint';
 import { parseJson } from '../records/envelope';
-import { RECORD_COPY_NAMES } from '../records/recordCopy';
+import { NEXT_RECORD_COPY_NAME, RECORD_COPY_NAME } from '../records/recordCopy';
 import { listBackupFiles } from './format';
 import { mapArchiveError } from './mapArchiveError';
+
+const RESERVED_FILE_NAMES = [RECORD_COPY_NAME, NEXT_RECORD_COPY_NAME];
 
 async function readText(entry: ArchiveEntry, signal?: AbortSignal): Promise<string> {
   const passCheckpoint = createCheckpoint({ signal });
@@ -28,7 +30,7 @@ async function readText(entry: ArchiveEntry, signal?: AbortSignal): Promise<stri
 function hasPathCollision({ items }: Manifest): boolean {
   return (
     new Set(items.map((item) => item.id)).size < items.length ||
-    listBackupFiles(items).some((file) => RECORD_COPY_NAMES.includes(file.fileName))
+    listBackupFiles(items).some((file) => RESERVED_FILE_NAMES.includes(file.fileName))
   );
 }
 

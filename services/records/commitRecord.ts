@@ -16,12 +16,14 @@ import {
 } from './layout';
 import { removeMarker, writeMarker } from './markers';
 import { readStoredRecord } from './readRecord';
-import { RECORD_COPY_NAMES, writeRecordCopy } from './recordCopy';
+import { readRecordCopy, RECORD_COPY_NAME, writeRecordCopy } from './recordCopy';
 import type { StagedFile } from './StagedFile';
 
 /** Refuses to replace a newer version's record, and saves the text of a damaged one to a file. */
-async function preserveStoredRecord(storage: RecordStorage, location: RecordLocation) {
-  const record = await readStoredRecord(storage, location);
+export async function preserveStoredRecord(storage: RecordStorage, location: RecordLocation) {
+  const keyRecord = await readStoredRecord(storage, location);
+  const record =
+    keyRecord.status === 'absent' ? await readRecordCopy(storage.fileStore, location) : keyRecord;
   if (record.status === 'newer') {
     throw new AppError('recordNewer');
   }
@@ -66,10 +68,9 @@ export async function finishCommit(
   try {
     const record = await readStoredRecord(storage, location);
     if (record.status === 'readable') {
-      const fileNames = [...RECORD_COPY_NAMES, ...location.getFileNames(record.value)];
-      // Removal comes first, so that a rollback frees its space even on a full disk.
-      await removeEntriesExcept(fileStore, location.directory, fileNames);
       await writeRecordCopy(fileStore, location.directory, record.text);
+      const fileNames = [RECORD_COPY_NAME, ...location.getFileNames(record.value)];
+      await removeEntriesExcept(fileStore, location.directory, fileNames);
     }
     await Promise.all(obsoletePaths.map((path) => fileStore.remove(path)));
     await removeMarker(fileStore, COMMIT_MARKERS_DIRECTORY, location);

@@ -1,5 +1,6 @@
 import { yieldToEventLoop } from '../../utils/scheduling';
 import type { FilePath, FileStore } from '../interfaces';
+import { preserveStoredRecord } from './commitRecord';
 import { finishDelete, removeRecordData } from './deleteRecord';
 import { encodeRecord } from './envelope';
 import {
@@ -20,14 +21,15 @@ export function getStagedDirectory(journal: FilePath, { key }: RecordLocation): 
   return `${getRecordsDirectory(journal)}/${key}`;
 }
 
-export function stageRecord<Value>(
-  fileStore: FileStore,
+export async function stageRecord<Value>(
+  storage: RecordStorage,
   journal: FilePath,
   location: RecordLocation<Value>,
   value: Value,
 ) {
   const text = encodeRecord(location.schema, value);
-  return writeRecordCopy(fileStore, getStagedDirectory(journal, location), text);
+  await preserveStoredRecord(storage, location);
+  await writeRecordCopy(storage.fileStore, getStagedDirectory(journal, location), text);
 }
 
 export function stageDelete(fileStore: FileStore, journal: FilePath, location: RecordLocation) {

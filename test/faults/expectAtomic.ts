@@ -2,8 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { expect, vi } from 'vitest';
 
+import { listBackupFiles } from '../../services/backup/format';
+import { findMissingFiles } from '../../services/backup/missingFiles';
 import { DERIVED_DIRECTORY, getDerivedPhotoDirectory } from '../../services/paths';
 import { hasErrorCode } from '../../types/errors';
+import type { Item } from '../../types/item';
 import {
   createDevice,
   getAppState,
@@ -67,6 +70,19 @@ function listOrphanedDerivedFiles(app: RunningApp<Device>): string[] {
     .filter((path) => !photoDirectories.some((directory) => path.startsWith(directory)));
 }
 
+/** AsyncStorage resets before the restart, so only the record copies describe the items. */
+async function expectRecoverable(
+  crashedDevice: Device,
+  expectedItemLists: Item[][],
+  label: string,
+) {
+  const device = createDevice(crashedDevice);
+  device.keyValueStore.values.clear();
+  const items = listItems(await startApp(device));
+  expect(expectedItemLists, label).toContainEqual(items);
+  expect(await findMissingFiles(device.fileStore, listBackupFiles(items)), label).toEqual([]);
+}
+
 /**
  * Injects a fault at each write of `operation` in turn and restarts. The state must be the one from
  * before or from after, with no stray file, and must also survive a reset of AsyncStorage.
@@ -86,6 +102,7 @@ export async function expectAtomic(initialDevice: Device, operation: Operation, 
 
     if (kind === 'crash') {
       expect(state, label).toEqual(isDeepStrictEqual(state, stateAfter) ? stateAfter : stateBefore);
+      await expectRecoverable(run.deviceAtFault, [stateBefore.items, stateAfter.items], label);
     } else if (run.error === undefined || hasErrorCode(run.error, 'restoreUnfinished')) {
       expect(state, label).toEqual(stateAfter);
     } else {

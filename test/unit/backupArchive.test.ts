@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
+import { TextReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js/index-native.js';
 import fc from 'fast-check';
 import JSZip from 'jszip';
 import { describe, expect, test, vi } from 'vitest';
 
 import { getItemFilePath } from '../../services/paths';
 import type { Manifest, UnreadableBackupReason } from '../../types/backup';
+import { removePhoto } from '../../utils/itemPhotos';
 import {
   addTestItem,
   addTestPhoto,
@@ -26,6 +28,12 @@ function createZip(files: ZipFiles): Promise<Uint8Array> {
     zip.file(name, content);
   }
   return zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
+}
+
+async function createEncryptedZip(): Promise<Uint8Array> {
+  const zipWriter = new ZipWriter(new Uint8ArrayWriter(), { password: 'secret', zipCrypto: true });
+  await zipWriter.add('manifest.json', new TextReader('{}'));
+  return zipWriter.close();
 }
 
 async function createBackedUpApp(photoSizeBytes = 100) {
@@ -97,6 +105,7 @@ describe('an unreadable backup is refused with its cause and changes nothing', (
     ['an empty file', 'notZip', () => new Uint8Array()],
     ['a file that is not a ZIP', 'notZip', () => Buffer.alloc(5000, 'text')],
     ['a truncated file', 'notZip', (bytes) => bytes.subarray(0, bytes.length - 30)],
+    ['a ZIP with a password', 'encrypted', createEncryptedZip],
     ['a listing pack', 'listingPack', () => createZip([['01_front.jpg', 'photo']])],
     ['another ZIP', 'notBackup', () => createZip([['notes.txt', 'text']])],
     ["another app's manifest", 'notBackup', () => createZip([['manifest.json', '{"version":1}']])],
@@ -193,6 +202,26 @@ describe.each([
     });
   },
 );
+
+test('a merge does not bring back a photo that was deleted after the backup', async () => {
+  const { app, photo, bytes } = await createBackedUpApp();
+  await app.itemStore.getState().commitItemChange('b', (item) => removePhoto(item, photo.id));
+  const expectedState = getAppState(app);
+  const { counts } = await restoreFromBytes(app, bytes);
+  expect(counts).toMatchObject({ added: 0, updated: 0, kept: 2 });
+  expect(getAppState(app)).toEqual(expectedState);
+});
+
+test('two retries at once finish an interrupted restore', async () => {
+  const { app, bytes } = await createBackedUpApp();
+  const newPhone = await startApp(createDevice());
+  vi.spyOn(newPhone.keyValueStore, 'removeItem').mockRejectedValueOnce(new Error('EIO'));
+  const restore = restoreFromBytes(newPhone, bytes);
+  await expect(restore).rejects.toMatchObject({ code: 'restoreUnfinished' });
+  const { load } = newPhone.itemStore.getState();
+  await Promise.all([load(), load()]);
+  expect(getAppState(newPhone)).toEqual(getAppState(app));
+});
 
 test('a restore leaves an unreadable item untouched and adds its backed-up version', async () => {
   const { app, bytes } = await createBackedUpApp();

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { OptionCard } from '../../../components/OptionCard';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
-import { useStores } from '../../../contexts/AppContext';
+import { useFocusedItemState } from '../../../hooks/useFocusedItemState';
 import { BackupStatus } from './BackupStatus';
 import { RecordNotices } from './RecordNotices';
 
@@ -17,7 +16,7 @@ interface BackupOptionsProps {
 
 export const BackupOptions = ({ onShare, onSaveToDirectory, onRestore }: BackupOptionsProps) => {
   const { t } = useTranslation();
-  const { items, loadStatus, load } = useStore(useStores().itemStore);
+  const { items, loadStatus, load } = useFocusedItemState();
   const isDisabled = loadStatus !== 'complete';
 
   return (

@@ -18,7 +18,7 @@ export const RecordNotices = () => {
     <Notice icon="database-alert-outline" message={message}>
       <Button
         variant="secondary"
-        label={t('common.ok')}
+        label={t('storage.notices.dismiss')}
         onPress={() => setDismissedMessage(message)}
         isCompact
         style={styles.action}
