@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type ColorToken, COMPACT_FONT_SCALE } from '../constants/theme';
@@ -6,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface LabeledIconButtonProps extends Omit<TouchableProps, 'children'> {
-  icon: IconName;
+  icon: IconName | ReactElement;
   label: string;
   color?: ColorToken;
 }
@@ -20,7 +21,7 @@ export const LabeledIconButton = ({
   ...touchableProps
 }: LabeledIconButtonProps) => (
   <Touchable aria-label={label} haptic="light" {...touchableProps} style={[styles.button, style]}>
-    <Icon name={icon} color={color} />
+    {typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon}
     <AppText variant="caption" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
       {label}
     </AppText>

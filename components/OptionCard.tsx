@@ -25,7 +25,9 @@ export const OptionCard = ({ icon, title, description, onPress, isDisabled }: Op
     <Card style={styles.card}>
       <IconDisc icon={icon} />
       <View style={styles.text}>
-        <AppText variant="section">{title}</AppText>
+        <AppText variant="section" maxFontSizeMultiplier={1.5}>
+          {title}
+        </AppText>
         <AppText variant="secondary" color="textSecondary">
           {description}
         </AppText>

@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   isLabelHidden?: boolean;
   hint?: string;
   errorMessage?: string;
+  /** Marks the input when its error message is rendered elsewhere. */
+  isInvalid?: boolean;
   /** Controls rendered beside the input. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -30,6 +32,7 @@ export const TextField = ({
   isLabelHidden = false,
   hint,
   errorMessage,
+  isInvalid = errorMessage !== undefined,
   trailing,
   style,
   inputStyle,
@@ -68,7 +71,7 @@ export const TextField = ({
             inputProps.multiline && styles.multilineInput,
             inputStyle,
             isFocused && styles.focusedInput,
-            errorMessage !== undefined && styles.invalidInput,
+            isInvalid && styles.invalidInput,
           ]}
         />
         {trailing}

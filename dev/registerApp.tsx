@@ -4,6 +4,8 @@ import { getLocales } from 'expo-localization';
 import { App } from '../App';
 import { createStores } from '../stores/createStores';
 import { getLocaleUnit } from '../utils/units';
+import { adaptSkiaCanvas } from './adapters/skiaCanvas';
+import { adaptPageStyles } from './adapters/pageStyles';
 import { createBrowserServices } from './createServices';
 import { APP_MOUNT_MARK } from './devApi';
 import { devLogStore } from './devLog';
@@ -11,6 +13,8 @@ import { devSwitchStore } from './devSwitches';
 import { seedItems } from './samples/seedItems';
 
 export function registerApp(): void {
+  adaptSkiaCanvas();
+  adaptPageStyles();
   const services = createBrowserServices();
   const stores = createStores(services, getLocaleUnit(getLocales()[0]));
 

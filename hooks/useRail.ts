@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useMemo, useState } from 'react';
 
-import { useStores } from '../contexts/AppContext';
 import type { ItemState } from '../stores/itemStore';
 import type { Item, ItemStatus } from '../types/item';
 import { sortNewestFirst } from '../utils/item';
 import { countActiveItems } from '../utils/itemCap';
 import { searchItems } from '../utils/searchItems';
+import { useFocusedItemState } from './useFocusedItemState';
 
 export interface Rail {
   loadStatus: ItemState['loadStatus'];
@@ -22,17 +21,10 @@ export interface Rail {
   reloadItems(): Promise<void>;
 }
 
-const subscribeToNothing = () => () => undefined;
-
 export function useRail(): Rail {
-  const { itemStore } = useStores();
+  const { items, loadStatus, load } = useFocusedItemState();
   const [tab, setTab] = useState<ItemStatus>('active');
   const [query, setQuery] = useState('');
-
-  // The Rail stays mounted under other screens. Unsubscribing there keeps a keystroke in Facts
-  // from sorting every item again.
-  const subscribe = useIsFocused() ? itemStore.subscribe : subscribeToNothing;
-  const { items, loadStatus, load } = useSyncExternalStore(subscribe, itemStore.getState);
 
   const sortedItems = useMemo(() => sortNewestFirst(items.values()), [items]);
   const matchingItems = useMemo(() => searchItems(sortedItems, query), [query, sortedItems]);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
+import { BusyOverlay } from '../components/BusyOverlay';
 import { EmptyState } from '../components/EmptyState';
 import { PhotoImportOverlays } from '../components/PhotoImportOverlays';
 import { Screen } from '../components/Screen';
@@ -11,6 +12,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/theme';
 import { useItem } from '../hooks/useItem';
 import { usePhotoImport } from '../hooks/usePhotoImport';
+import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/types';
 import { ExportTab } from './components/export/ExportTab';
 import { FactsTab } from './components/facts/FactsTab';
@@ -25,6 +27,7 @@ export const ItemDetailScreen = ({ route }: ScreenProps<'ItemDetail'>) => {
   const { t } = useTranslation();
   const item = useItem(route.params.itemId);
   const photoImport = usePhotoImport(route.params.itemId);
+  const exportTask = useTask(t('export.failed'));
   const [tab, setTab] = useState<(typeof TABS)[number]>('shots');
 
   if (!item) {
@@ -45,7 +48,12 @@ export const ItemDetailScreen = ({ route }: ScreenProps<'ItemDetail'>) => {
     <Screen
       title={<ItemTitleField item={item} />}
       headerActions={<ItemHeaderActions item={item} />}
-      overlay={<PhotoImportOverlays photoImport={photoImport} />}
+      overlay={
+        <>
+          <PhotoImportOverlays photoImport={photoImport} />
+          {exportTask.activeTask && <BusyOverlay {...exportTask.activeTask} />}
+        </>
+      }
     >
       <View style={styles.tabs}>
         {item.status === 'archived' && (
@@ -70,7 +78,7 @@ export const ItemDetailScreen = ({ route }: ScreenProps<'ItemDetail'>) => {
       )}
       {tab === 'facts' && <FactsTab item={item} />}
       {tab === 'text' && <TextTab item={item} />}
-      {tab === 'export' && <ExportTab item={item} />}
+      {tab === 'export' && <ExportTab item={item} runTask={exportTask.runTask} />}
     </Screen>
   );
 };

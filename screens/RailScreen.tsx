@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Screen } from '../components/Screen';
 import { SPACING } from '../constants/theme';
+import { usePendingImport } from '../hooks/usePendingImport';
 import { useRail } from '../hooks/useRail';
 import type { Item } from '../types/item';
 import { BottomBar } from './components/rail/BottomBar';
@@ -19,6 +20,7 @@ const renderItem: ListRenderItem<Item> = ({ item }) => <ItemCard item={item} />;
 export const RailScreen = () => {
   const rail = useRail();
   const { width } = useWindowDimensions();
+  usePendingImport();
 
   return (
     <Screen backControl="none" title={<Wordmark />}>

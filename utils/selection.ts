@@ -1,5 +1,6 @@
 import { MAX_SELECTED_PHOTOS } from '../constants/limits';
 import type { Item, Photo } from '../types/item';
+import { moveElement } from './lists';
 
 /** The selected photos in buyer order. */
 export function getSelectedPhotos(item: Pick<Item, 'photos' | 'selectedPhotoIds'>): Photo[] {
@@ -42,10 +43,12 @@ export function deselectPhoto(item: Item, photoId: string): Item {
 }
 
 export function moveSelectedPhoto(item: Item, photoId: string, targetIndex: number): Item {
-  if (!item.selectedPhotoIds.includes(photoId)) {
+  const sourceIndex = item.selectedPhotoIds.indexOf(photoId);
+  if (sourceIndex === -1) {
     return item;
   }
-  const selectedPhotoIds = item.selectedPhotoIds.filter((id) => id !== photoId);
-  selectedPhotoIds.splice(Math.max(0, targetIndex), 0, photoId);
-  return { ...item, selectedPhotoIds };
+  return {
+    ...item,
+    selectedPhotoIds: moveElement(item.selectedPhotoIds, sourceIndex, targetIndex),
+  };
 }

@@ -11,15 +11,9 @@ import {
   isConverted,
 } from '../../utils/measurements';
 import { AppText } from '../AppText';
-import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
 import { TextField, type TextFieldProps } from '../TextField';
-
-const FRACTION_KEYS = [
-  { name: 'quarter', character: '¼' },
-  { name: 'half', character: '½' },
-  { name: 'threeQuarters', character: '¾' },
-] as const;
+import { FractionKeys } from './FractionKeys';
 
 // The decimal pad on iOS has no Next key.
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
@@ -69,21 +63,13 @@ export const MeasurementField = ({
           value={text}
           onChangeText={setText}
           onBlur={endEditing}
+          isInvalid={errorCode !== undefined}
           trailing={<AppText color="textSecondary">{t(`facts.units.${unit}`)}</AppText>}
           style={styles.input}
         />
       </View>
       {hasFractionKeys && (
-        <View style={styles.fractionKeys}>
-          {FRACTION_KEYS.map(({ name, character }) => (
-            <Chip
-              key={name}
-              label={character}
-              accessibilityLabel={t(`facts.fractionKeys.${name}`)}
-              onPress={() => setText(applyFractionKey(text, character))}
-            />
-          ))}
-        </View>
+        <FractionKeys onPress={(fraction) => setText(applyFractionKey(text, fraction))} />
       )}
       {errorCode && (
         <AppText role="alert" aria-live="polite" variant="secondary" color="error">
@@ -107,11 +93,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flex: 1 },
   input: { width: '55%' },
-  fractionKeys: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
-    paddingRight: SPACING.lg,
-  },
   conversion: { textAlign: 'right' },
 });

@@ -5,6 +5,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { MIN_TOUCH_TARGET } from '../../constants/theme';
+import { applyLargeText } from './largeText';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const COLOR_SCHEMES = ['dark', 'light'] as const;
@@ -64,6 +65,13 @@ function findLayoutViolations(page: Page): Promise<string[]> {
   }, MIN_TOUCH_TARGET);
 }
 
+async function expectValidLayout(page: Page, name: string): Promise<void> {
+  await expect
+    .configure({ soft: true, timeout: 5000 })
+    .poll(() => findLayoutViolations(page), `layout: ${name}`)
+    .toEqual([]);
+}
+
 async function writeContactSheet(screenshots: Buffer[], outputPath: string): Promise<void> {
   mkdirSync(path.dirname(outputPath), { recursive: true });
   await sharp(screenshots, { join: { across: screenshots.length, shim: 12, background: 'gray' } })
@@ -72,8 +80,8 @@ async function writeContactSheet(screenshots: Buffer[], outputPath: string): Pro
 }
 
 /**
- * Checks the current screen with axe in light and dark, and its layout at 320×568. With
- * SCREENSHOT_DIRECTORY set, it also writes a contact sheet of both sizes and schemes there.
+ * Checks the current screen with axe in light and dark, and its layout at 320×568 with normal and
+ * large text. With SCREENSHOT_DIRECTORY set, it also writes a contact sheet of each variant there.
  */
 export async function expectAccessible(page: Page, name: string): Promise<void> {
   const originalViewport = page.viewportSize()!;
@@ -96,14 +104,16 @@ export async function expectAccessible(page: Page, name: string): Promise<void> 
   for (const colorScheme of COLOR_SCHEMES) {
     await applyColorScheme(colorScheme);
   }
+  await expectValidLayout(page, name);
+
+  const restoreTextSize = await applyLargeText(page);
+  await applyColorScheme('light');
+  await expectValidLayout(page, `${name}, large text`);
+  await restoreTextSize();
+
   if (screenshotDirectory) {
     await writeContactSheet(screenshots, path.join(screenshotDirectory, `${name}.png`));
   }
-  await expect
-    .configure({ soft: true, timeout: 5000 })
-    .poll(() => findLayoutViolations(page), `layout: ${name}`)
-    .toEqual([]);
-
   await page.setViewportSize(originalViewport);
   await waitForStableFrame(page);
 }

@@ -34,16 +34,21 @@ function findChromium(): string {
   return chromiumPath;
 }
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     // SwiftShader provides WebGL for Skia's canvas on a machine without a GPU.
-    args: ['--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader', '--disable-quic'],
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--enable-unsafe-swiftshader',
+      '--disable-quic',
+      ...extraArgs,
+    ],
   };
 }
 
-export function launchBrowser(): Promise<Browser> {
-  return chromium.launch(getLaunchOptions());
+export function launchBrowser(extraArgs: string[] = []): Promise<Browser> {
+  return chromium.launch(getLaunchOptions(extraArgs));
 }
 
 /** Opens a page in a fresh profile. `openApp` then loads the app from `url`. */
@@ -81,4 +86,18 @@ export async function startAppServer(): Promise<AppServer> {
       rmSync(outputDirectory, { recursive: true });
     },
   };
+}
+
+/** Runs `task` with a served app and a browser, and closes both afterwards. */
+export async function withBrowserApp<Result>(
+  task: (browser: Browser, url: string) => Promise<Result>,
+  extraArgs: string[] = [],
+): Promise<Result> {
+  const browser = await launchBrowser(extraArgs);
+  try {
+    const server = await startAppServer();
+    return await task(browser, server.url).finally(server.close);
+  } finally {
+    await browser.close();
+  }
 }

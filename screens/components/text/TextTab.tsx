@@ -78,5 +78,5 @@ export const TextTab = ({ item }: TextTabProps) => {
 };
 
 const styles = StyleSheet.create({
-  editor: { minHeight: 220, lineHeight: 22 },
+  editor: { minHeight: 132, lineHeight: 22 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { TextField } from '../../../components/TextField';
+import { MIN_TOUCH_TARGET } from '../../../constants/theme';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useItemActions } from '../../../hooks/useItemActions';
 import type { Item } from '../../../types/item';
@@ -48,5 +49,5 @@ export const TitleCard = ({ item }: TitleCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  input: { minHeight: 62 },
+  input: { minHeight: MIN_TOUCH_TARGET, lineHeight: 22 },
 });
