@@ -16,7 +16,7 @@ export function useBatchExport() {
   const services = usePackServices();
   const stores = useStores();
   const runWithPro = useProGate();
-  const requestPhotoLibraryAccess = usePhotoLibraryAccess();
+  const runWithPhotoLibraryAccess = usePhotoLibraryAccess();
   const [batchStore, setBatchStore] = useState<BatchExportStore | null>(null);
 
   useEffect(() => {
@@ -28,15 +28,15 @@ export function useBatchExport() {
     return () => void dispose();
   }, [batchStore]);
 
-  const startBatch = (request: BatchRequest) =>
-    runWithPro('batchExport', async () => {
-      if (request.destination === 'photos' && !(await requestPhotoLibraryAccess())) {
-        return;
-      }
-      const findItem = (itemId: string, signal: AbortSignal) =>
-        findItemAfterCleanUp(stores, itemId, signal);
-      setBatchStore(createBatchExportStore(services, findItem, request));
-    });
+  function startBatch(request: BatchRequest): Promise<void> {
+    const findItem = (itemId: string, signal: AbortSignal) =>
+      findItemAfterCleanUp(stores, itemId, signal);
+    const createBatch = () => setBatchStore(createBatchExportStore(services, findItem, request));
+    // The subscription can lapse while the screen is open.
+    return runWithPro('batchExport', () =>
+      request.destination === 'photos' ? runWithPhotoLibraryAccess(createBatch) : createBatch(),
+    );
+  }
 
   return { batchStore, startBatch };
 }

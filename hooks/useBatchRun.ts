@@ -81,8 +81,7 @@ export function useBatchRun(batchStore: BatchExportStore) {
     hasUndeliveredPacks: packs.length > deliveredPackCount,
     activeTask,
     cancelRun,
-    retryFailed: () => runEntries('failed'),
-    resumeStopped: () => runEntries('stopped'),
+    runEntries,
     shareAll,
     saveAllToDirectory,
   };

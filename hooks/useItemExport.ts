@@ -22,7 +22,7 @@ export function useItemExport(item: Item, settings: ExportSettings, runTask: Run
   const services = usePackServices();
   const stores = useStores();
   const { showToast } = useFeedback();
-  const requestPhotoLibraryAccess = usePhotoLibraryAccess();
+  const runWithPhotoLibraryAccess = usePhotoLibraryAccess();
   const { recordPackExported } = stores.ratingStore.getState();
   const fileName = getPackFileName(item.title);
 
@@ -52,25 +52,24 @@ export function useItemExport(item: Item, settings: ExportSettings, runTask: Run
       showToast(t('export.savedToDirectory', { count: 1 }));
     });
 
+  async function savePhotos(options: TaskOptions): Promise<void> {
+    const source = await loadSource(options);
+    const savedImageIds = new Set<string>();
+    try {
+      await saveToPhotoLibrary(services, source, settings, savedImageIds, options);
+    } catch (error) {
+      if (savedImageIds.size > 0) {
+        showToast(t('export.partlySavedToPhotos', { count: savedImageIds.size }));
+      }
+      throw error;
+    }
+    recordPackExported();
+    playHaptic('success');
+    showToast(t('export.savedToPhotos', { count: savedImageIds.size }));
+  }
+
   const saveToPhotos = () =>
-    runTask(t('export.savingToPhotos'), async (options) => {
-      if (!(await requestPhotoLibraryAccess())) {
-        return;
-      }
-      const source = await loadSource(options);
-      const savedImageIds = new Set<string>();
-      try {
-        await saveToPhotoLibrary(services, source, settings, savedImageIds, options);
-      } catch (error) {
-        if (savedImageIds.size > 0) {
-          showToast(t('export.partlySavedToPhotos', { count: savedImageIds.size }));
-        }
-        throw error;
-      }
-      recordPackExported();
-      playHaptic('success');
-      showToast(t('export.savedToPhotos', { count: savedImageIds.size }));
-    });
+    runWithPhotoLibraryAccess(() => runTask(t('export.savingToPhotos'), savePhotos));
 
   return { shareZip, saveZipToDirectory, saveToPhotos };
 }

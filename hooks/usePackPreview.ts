@@ -1,19 +1,20 @@
 import { useEffect, useState } from 'react';
 
-import { type PackImage, renderPackPreview } from '../services/pack/packImages';
+import { useServices } from '../contexts/AppContext';
+import type { PackImage } from '../services/pack/packImages';
+import { renderPackPreview } from '../services/pack/packPreview';
 
-const PREVIEW_LONG_EDGE = 360;
-
-export type PackPreview =
+type PackPreview =
   { status: 'loading' } | { status: 'ready'; uri: string } | { status: 'failed'; error: unknown };
 
 /** Renders `image` whenever it changes, keeping the previous picture until the new one is ready. */
 export function usePackPreview(image: PackImage): PackPreview {
+  const { skia } = useServices();
   const [preview, setPreview] = useState<PackPreview>({ status: 'loading' });
 
   useEffect(() => {
     const controller = new AbortController();
-    renderPackPreview(image, PREVIEW_LONG_EDGE, controller.signal).then(
+    renderPackPreview(skia, image, controller.signal).then(
       (uri) => setPreview({ status: 'ready', uri }),
       (error: unknown) => {
         if (!controller.signal.aborted) {
@@ -22,7 +23,7 @@ export function usePackPreview(image: PackImage): PackPreview {
       },
     );
     return () => controller.abort();
-  }, [image]);
+  }, [skia, image]);
 
   return preview;
 }

@@ -3,16 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../contexts/AppContext';
 import { useFeedback } from './useFeedback';
 
-/** Returns a function that requests add-only access, and offers the system settings on refusal. */
+/** Returns a function that runs `action` with add-only access, or explains the refusal. */
 export function usePhotoLibraryAccess() {
   const { t } = useTranslation();
   const { photoLibrary, systemLinks } = useServices();
-  const { confirm } = useFeedback();
+  const { confirm, showError } = useFeedback();
 
-  return async function requestAccess(): Promise<boolean> {
-    if (await photoLibrary.requestAddPermission()) {
-      return true;
-    }
+  async function offerSystemSettings(): Promise<void> {
     const shouldOpenSettings = await confirm({
       title: t('errors.photoLibraryDenied'),
       message: t('export.photoAccess.message'),
@@ -22,6 +19,14 @@ export function usePhotoLibraryAccess() {
     if (shouldOpenSettings) {
       await systemLinks.openAppSettings();
     }
-    return false;
+  }
+
+  return async function runWithAccess(action: () => void | Promise<void>): Promise<void> {
+    try {
+      const isGranted = await photoLibrary.requestAddPermission();
+      await (isGranted ? action() : offerSystemSettings());
+    } catch (error) {
+      showError(error);
+    }
   };
 }

@@ -104,17 +104,3 @@ export function encodePackImage(
     });
   return enqueueWork(encode, signal);
 }
-
-/** Returns a data URI of `image` at a reduced size. */
-export function renderPackPreview(
-  image: PackImage,
-  longEdge: number,
-  signal: AbortSignal,
-): Promise<string> {
-  const encode = () =>
-    withAsyncDisposal(async (track) => {
-      const pixels = track(await image.render(longEdge));
-      return `data:image/png;base64,${pixels.encodeToBase64(ImageFormat.PNG)}`;
-    });
-  return enqueueWork(encode, signal);
-}

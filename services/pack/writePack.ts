@@ -10,16 +10,13 @@ import { encodePackImage, listPackImages, type PackServices } from './packImages
 import type { PackSource } from './packSource';
 import { listPackTextFiles } from './packText';
 
-const BYTES_BETWEEN_YIELDS = 1 << 20;
-
-/** JSZip schedules with `setImmediate`, a microtask in React Native, so it is paused to yield. */
+/** Pauses at each file to yield: JSZip's own `setImmediate` is a microtask in React Native. */
 function generateZip(zip: JSZip): Promise<Uint8Array> {
   const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
-  let bytesSinceYield = 0;
-  stream.on('data', (chunk) => {
-    bytesSinceYield += chunk.length;
-    if (bytesSinceYield >= BYTES_BETWEEN_YIELDS) {
-      bytesSinceYield = 0;
+  let previousFile: string | null = null;
+  stream.on('data', (_chunk, { currentFile }) => {
+    if (currentFile !== previousFile) {
+      previousFile = currentFile;
       stream.pause();
       void yieldToEventLoop().then(() => stream.resume());
     }

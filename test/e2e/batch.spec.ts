@@ -116,3 +116,24 @@ test('a batch takes 2 to 100 items', async ({ page }) => {
   await expect(page.getByText('100 selected')).toBeVisible();
   await expect(getButton(page, 'Export ZIPs')).toBeEnabled();
 });
+
+test('the screen stays awake until the batch ends', async ({ page }) => {
+  const wakeLockCalls: string[] = [];
+  page.on('console', (message) => {
+    if (message.text().startsWith('wakeLock.')) {
+      wakeLockCalls.push(message.text());
+    }
+  });
+  await openBatchExport(page, [SCARF, TEE]);
+  await page.evaluate(() => {
+    navigator.wakeLock.request = async () => {
+      console.info('wakeLock.request');
+      return { release: async () => console.info('wakeLock.release') } as WakeLockSentinel;
+    };
+  });
+
+  await startBatch(page, 'Export ZIPs');
+
+  await expect.poll(() => wakeLockCalls).toEqual(['wakeLock.request', 'wakeLock.release']);
+  await expect(page.getByText('1 ZIP ready')).toBeVisible();
+});

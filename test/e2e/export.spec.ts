@@ -17,6 +17,7 @@ import {
   setExportOptions,
 } from '../support/exportPack';
 import { chooseImportFiles, type ChosenFile } from '../support/importFiles';
+import { decodePixels, getPixel } from '../support/pixels';
 import { expect, test } from './fixtures';
 
 const PRIVATE_NOTES = 'Bin 14, bought for 3 at the car boot sale';
@@ -41,12 +42,8 @@ async function createGeotaggedPhoto(color: string): Promise<ChosenFile> {
   return { name: `${color}.jpg`, mimeType: 'image/jpeg', buffer };
 }
 
-/** `x` and `y` are fractions of the image's size. */
-async function readPixel(image: Buffer | undefined, x: number, y: number): Promise<number[]> {
-  const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
-  const offset =
-    (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;
-  return [...data.subarray(offset, offset + 3)];
+async function readRgb(image: Buffer | undefined, x: number, y: number): Promise<number[]> {
+  return getPixel(await decodePixels(image!), { x, y }).slice(0, 3);
 }
 
 async function openExportTab(page: Page, photoCount: number): Promise<void> {
@@ -94,7 +91,7 @@ test('acceptance 7: a 4:5 JPEG pack at 2048 has ordered photos, no location and 
     const { format, width, height, exif, xmp, iptc } = await sharp(files.get(name)).metadata();
     expect({ format, width, height }).toEqual({ format: 'jpeg', width: 1638, height: 2048 });
     expect([exif, xmp, iptc]).toEqual([undefined, undefined, undefined]);
-    const pixel = await readPixel(files.get(name), 0.5, 0.5);
+    const pixel = await readRgb(files.get(name), 819, 1024);
     expect(CHANNEL_NAMES[pixel.indexOf(Math.max(...pixel))]).toBe(expectedColor);
   }
   for (const [name, bytes] of files) {
@@ -121,7 +118,7 @@ test('previews follow the options, which outlast a visit to another tab', async 
 test('the ZIP can go to a directory instead of the share sheet', async ({ page }) => {
   await openExportTab(page, 1);
   const pendingDownload = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save ZIP to a Folder' }).click();
+  await page.getByRole('button', { name: 'Save ZIP to Folder' }).click();
 
   const { files } = await readDownloadedPack(await pendingDownload);
   expect([...files.keys()]).toEqual(['01_front.jpg', 'details.txt']);
@@ -188,7 +185,7 @@ test('Original backgrounds exports a cut-out photo as it was shot', async ({ pag
   const { files } = await exportPack(page, { originalBackgrounds: true });
 
   const expectedImage = uneditedPack.files.get('01_front.png')!;
-  expect(await readPixel(cutoutPack.files.get('01_front.png'), 0, 0)).toEqual([255, 255, 255]);
-  expect(await readPixel(expectedImage, 0, 0)).not.toEqual([255, 255, 255]);
+  expect(await readRgb(cutoutPack.files.get('01_front.png'), 0, 0)).toEqual([255, 255, 255]);
+  expect(await readRgb(expectedImage, 0, 0)).not.toEqual([255, 255, 255]);
   expect(files.get('01_front.png')!.equals(expectedImage)).toBe(true);
 });

@@ -79,7 +79,6 @@ test.each(Object.entries(PATTERNS))(
       const banding = await measureBanding(
         await encodePackImage(image!, { ...SMALL_EXPORT_SETTINGS, longEdge }),
       );
-      console.log(_, longEdge, banding.map((b) => b.toFixed(1)).join(' '));
       expect.soft(Math.max(...banding), `longEdge=${longEdge}`).toBeLessThan(MAX_BANDING);
     }
   },

@@ -4,6 +4,8 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { shareNewZip } from '../../services/deliverZip';
+import { listPackImages } from '../../services/pack/packImages';
+import { renderPackPreview } from '../../services/pack/packPreview';
 import { createPackSource } from '../../services/pack/packSource';
 import { saveToPhotoLibrary } from '../../services/pack/saveToPhotoLibrary';
 import { writePack } from '../../services/pack/writePack';
@@ -23,6 +25,7 @@ import {
   type PackEnvironment,
   SMALL_EXPORT_SETTINGS,
 } from '../support/packEnvironment';
+import { trackSkiaObjects } from '../support/trackSkiaObjects';
 
 const PACK_PATH = 'cache/pack.zip';
 const FACTS: Facts = {
@@ -200,6 +203,18 @@ describe('progress and failures', () => {
     expect(await fileStore.listDirectory(TEMPORARY_DIRECTORY)).toEqual([]);
     expect(sharing.shareZip).not.toHaveBeenCalled();
   });
+});
+
+test('an export and its previews dispose every Skia object', async () => {
+  const { skia, listUndisposedTypes } = trackSkiaObjects(environment.services.skia);
+  const services = { ...environment.services, skia };
+  const source = createPackSource(await addCutout(await addItem({ facts: FACTS })));
+  const settings = { ...SMALL_EXPORT_SETTINGS, promoCard: true };
+  await writePack(services, source, settings, PACK_PATH);
+  for (const image of listPackImages(services, source, settings)) {
+    await renderPackPreview(skia, image, new AbortController().signal);
+  }
+  expect(listUndisposedTypes()).toEqual([]);
 });
 
 describe('saveToPhotoLibrary', () => {

@@ -56,10 +56,10 @@ export const BatchSetupHeader = ({
       {selection.hasArchivedItems && (
         <SegmentedControl
           kind="tabs"
-          label={t('batch.statusTabs')}
+          label={t('rail.tabsLabel')}
           options={[
-            { value: 'active', label: t('batch.active') },
-            { value: 'archived', label: t('batch.archived') },
+            { value: 'active', label: t('rail.tabs.active') },
+            { value: 'archived', label: t('rail.tabs.archived') },
           ]}
           value={selection.visibleStatus}
           onChange={selection.setVisibleStatus}

@@ -1,12 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, type AppTextProps } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { MAX_CONTENT_WIDTH, SPACING, type Theme } from '../../../constants/theme';
+import {
+  COMPACT_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  SPACING,
+  type Theme,
+} from '../../../constants/theme';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
 import type { BatchRun } from '../../../hooks/useBatchRun';
+
+/** The summary does not scroll, so large text must leave room for the list. */
+const SummaryText = (textProps: AppTextProps) => (
+  <AppText maxFontSizeMultiplier={COMPACT_FONT_SCALE} {...textProps} />
+);
 
 interface BatchSummaryProps {
   run: BatchRun;
@@ -17,11 +27,31 @@ export const BatchSummary = ({ run }: BatchSummaryProps) => {
   const styles = useThemedStyles(createStyles);
   const { destination, isRunning, doneCount, failedCount, stoppedCount } = run;
 
+  const renderUnfinished = (status: 'failed' | 'stopped', count: number) =>
+    count > 0 && (
+      <View style={styles.row}>
+        <SummaryText
+          variant="label"
+          color={status === 'failed' ? 'error' : 'textSecondary'}
+          style={styles.rowText}
+        >
+          {t(`batch.${status}.summary`, { count })}
+        </SummaryText>
+        <Button
+          variant="secondary"
+          isCompact
+          icon="refresh"
+          label={t(`batch.${status}.action`)}
+          onPress={() => run.runEntries(status)}
+        />
+      </View>
+    );
+
   return (
     <View style={styles.bar}>
       <View style={styles.content}>
         <View style={styles.row}>
-          <AppText
+          <SummaryText
             role="heading"
             aria-level={2}
             aria-live="polite"
@@ -31,45 +61,19 @@ export const BatchSummary = ({ run }: BatchSummaryProps) => {
             {isRunning
               ? t(`batch.running.${destination}`)
               : t(`batch.finished.${destination}`, { count: doneCount })}
-          </AppText>
-          <AppText variant="label" color="textSecondary">
+          </SummaryText>
+          <SummaryText variant="label" color="textSecondary">
             {t('batch.percentage', { percentage: Math.floor(run.progress * 100) })}
-          </AppText>
+          </SummaryText>
         </View>
         <ProgressBar label={t('batch.progressLabel')} progress={run.progress} color="success" />
         {isRunning && (
-          <AppText variant="secondary" color="textSecondary">
+          <SummaryText variant="secondary" color="textSecondary">
             {t('batch.keepOpen', { done: doneCount + failedCount, total: run.entries.length })}
-          </AppText>
+          </SummaryText>
         )}
-        {!isRunning && failedCount > 0 && (
-          <View style={styles.row}>
-            <AppText variant="label" color="error" style={styles.rowText}>
-              {t('batch.failedCount', { count: failedCount })}
-            </AppText>
-            <Button
-              variant="secondary"
-              isCompact
-              icon="refresh"
-              label={t('batch.retryFailed')}
-              onPress={run.retryFailed}
-            />
-          </View>
-        )}
-        {!isRunning && stoppedCount > 0 && (
-          <View style={styles.row}>
-            <AppText variant="label" color="textSecondary" style={styles.rowText}>
-              {t('batch.stoppedCount', { count: stoppedCount })}
-            </AppText>
-            <Button
-              variant="secondary"
-              isCompact
-              icon="play"
-              label={t('batch.resume')}
-              onPress={run.resumeStopped}
-            />
-          </View>
-        )}
+        {!isRunning && renderUnfinished('failed', failedCount)}
+        {!isRunning && renderUnfinished('stopped', stoppedCount)}
       </View>
     </View>
   );

@@ -4,8 +4,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { ExportOptions } from '../../../components/ExportOptions';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { LabeledIconButton } from '../../../components/LabeledIconButton';
 import { Notice } from '../../../components/Notice';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
@@ -49,17 +48,16 @@ export const ExportTab = ({ item, runTask }: ExportTabProps) => {
           onChange={setSettings}
           canBeTransparent={hasSelectedCutout(item)}
         />
-        <ListGroup>
-          <ListRow
-            icon="folder-download-outline"
-            label={t('export.saveToDirectory')}
-            description={t('export.saveToDirectoryHint')}
-            onPress={saveZipToDirectory}
-          />
-        </ListGroup>
       </ScreenScrollView>
       <ScreenFooter>
         <ButtonRow>
+          <LabeledIconButton
+            icon="folder-download-outline"
+            color="primary"
+            label={t('export.directory')}
+            aria-label={t('export.saveToDirectory')}
+            onPress={saveZipToDirectory}
+          />
           <Button variant="secondary" label={t('export.saveToPhotos')} onPress={saveToPhotos} />
           <Button label={t('export.exportZip')} onPress={shareZip} />
         </ButtonRow>
