@@ -13,7 +13,7 @@ export const PageIntro = ({ title, message }: PageIntroProps) => (
     <AppText role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5} isCentered>
       {title}
     </AppText>
-    <AppText color="textSecondary" isCentered>
+    <AppText color="textSecondary" maxFontSizeMultiplier={1.5} isCentered>
       {message}
     </AppText>
   </View>

@@ -24,14 +24,7 @@ export const PaywallScreen = ({ route }: ScreenProps<'Paywall'>) => {
   const { products, selectedProduct, selectPlan, purchaseStatus, purchasePlan, stopWaiting } =
     usePaywall();
 
-  const pendingNotice = (
-    <Notice
-      kind="info"
-      icon="clock-outline"
-      title={t('billing.pending.title')}
-      message={t('billing.pending.message')}
-    />
-  );
+  const isPending = purchaseStatus === 'pending';
   const purchaseControls = selectedProduct && (
     <>
       <AppText variant="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE} isCentered>
@@ -45,7 +38,7 @@ export const PaywallScreen = ({ route }: ScreenProps<'Paywall'>) => {
     <Screen
       title={t('billing.proName')}
       backControl="close"
-      footer={purchaseStatus === 'pending' ? pendingNotice : purchaseControls}
+      footer={!isPending && purchaseControls}
       overlay={
         purchaseStatus === 'waiting' && (
           <BusyOverlay
@@ -78,7 +71,15 @@ export const PaywallScreen = ({ route }: ScreenProps<'Paywall'>) => {
             <Button label={t('common.tryAgain')} onPress={products.retryLoad} isCompact />
           </Notice>
         )}
-        {products.status === 'loaded' && (
+        {isPending && (
+          <Notice
+            kind="info"
+            icon="clock-outline"
+            title={t('billing.pending.title')}
+            message={t('billing.pending.message')}
+          />
+        )}
+        {products.status === 'loaded' && !isPending && (
           <View role="radiogroup" aria-label={t('billing.plans.label')} style={styles.plans}>
             {products.value.map((product) => (
               <PlanOption

@@ -6,7 +6,7 @@ import { countCharacters } from './text';
 export const MAX_TEMPLATE_SLOTS = 24;
 const MAX_NAME_LENGTH = 40;
 
-export interface TemplateErrors {
+interface TemplateErrors {
   nameError: string | undefined;
   /** One entry for each slot. */
   slotErrors: (string | undefined)[];

@@ -22,12 +22,12 @@ export interface StoreKitProduct {
   };
 }
 
-export interface StoreKitTransaction {
+interface StoreKitTransaction {
   productId: string;
   expirationTimestampMs?: number;
 }
 
-export type StoreKitPurchaseResult =
+type StoreKitPurchaseResult =
   { status: 'success'; transaction: StoreKitTransaction } | { status: 'pending' | 'cancelled' };
 
 /** The iOS side of modules/store-billing. It returns verified transactions only. */

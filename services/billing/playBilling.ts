@@ -13,7 +13,7 @@ export interface PlayPurchase {
   isSuspended: boolean;
 }
 
-export type PlayBillingFlowResult =
+type PlayBillingFlowResult =
   { status: 'ok'; purchases: PlayPurchase[] } | { status: 'cancelled' | 'alreadyOwned' };
 
 /** The Android side of modules/store-billing. */

@@ -1,6 +1,6 @@
 import type { BillingPeriod, OfferPhase, PlanId, Product } from '../../types/subscription';
 
-export interface PlayPricingPhase {
+interface PlayPricingPhase {
   formattedPrice: string;
   priceAmountMicros: number;
   /** An ISO 8601 period, such as `P1M` or `P4W2D`. */

@@ -18,7 +18,7 @@ test('the Paywall is accessible in each state', async ({ page }) => {
 
   await setDevSwitches(page, { store: 'pending' });
   await getButton(page, 'Subscribe').click();
-  await getButton(page, 'Privacy Policy').scrollIntoViewIfNeeded();
+  await page.getByText('Purchase pending').waitFor();
   await expectAccessible(page, 'paywall-pending');
 });
 

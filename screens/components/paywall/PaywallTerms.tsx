@@ -40,5 +40,5 @@ export const PaywallTerms = () => {
 const styles = StyleSheet.create({
   terms: { gap: SPACING.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap' },
-  link: { width: '50%' },
+  link: { flexGrow: 1, minWidth: '50%' },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 
@@ -13,7 +14,7 @@ interface ReorderButtonsProps {
 export const ReorderButtons = ({ name, index, rowCount, onMove }: ReorderButtonsProps) => {
   const { t } = useTranslation();
   return (
-    <>
+    <View style={styles.row}>
       <IconButton
         icon="arrow-up"
         label={t('templates.moveUp', { name })}
@@ -26,6 +27,10 @@ export const ReorderButtons = ({ name, index, rowCount, onMove }: ReorderButtons
         isDisabled={index === rowCount - 1}
         onPress={() => onMove(index, index + 1)}
       />
-    </>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
@@ -8,6 +8,9 @@ import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../constants/theme';
 import type { SlotDraft } from '../../../hooks/useTemplateEditor';
 import { ReorderButtons } from './ReorderButtons';
+
+/** Scaled with the text size, so that the arrows wrap to a row of their own before the label breaks. */
+const MIN_SWITCH_WIDTH = 180;
 
 interface SlotCardProps {
   slot: SlotDraft;
@@ -29,6 +32,7 @@ export const SlotCard = ({
   onRemove,
 }: SlotCardProps) => {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const label = t('templates.template.shotLabel', { number: index + 1 });
 
   return (
@@ -53,7 +57,7 @@ export const SlotCard = ({
         }
       />
       <View style={styles.controls}>
-        <View style={styles.switch}>
+        <View style={[styles.switch, { flexBasis: MIN_SWITCH_WIDTH * fontScale }]}>
           <SwitchRow
             label={t('templates.template.wholeGarment')}
             value={slot.isWholeGarment}
@@ -75,6 +79,11 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
   },
   field: { paddingLeft: SPACING.lg },
-  controls: { flexDirection: 'row', alignItems: 'center' },
-  switch: { flex: 1 },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  switch: { flexGrow: 1, maxWidth: '100%' },
 });
