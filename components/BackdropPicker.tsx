@@ -7,13 +7,15 @@ import ColorPicker, { type ColorFormatsObject, HueSlider, Panel1 } from 'reanima
 import { LIGHT_GREY_BACKDROP_HEX, WHITE_BACKDROP_HEX } from '../constants/backdrops';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING, type Theme } from '../constants/theme';
 import { useThemedStyles } from '../contexts/ThemeContext';
-import { TOOL_ICON_SIZE, ToolButton } from './ToolButton';
+import { ToolButton } from './ToolButton';
 
 const PRESETS = [
   { name: 'white', hex: WHITE_BACKDROP_HEX },
   { name: 'lightGrey', hex: LIGHT_GREY_BACKDROP_HEX },
 ] as const;
 const INITIAL_CUSTOM_HEX = '#F2DFC2';
+const SWATCH_SIZE = 24;
+const CUSTOM_PICKER_HEIGHT = 104;
 
 interface BackdropPickerProps {
   /** Undefined while the original background is selected. */
@@ -67,9 +69,8 @@ export const BackdropPicker = ({
             label={t(`editor.background.${preset.name}`)}
             isSelected={hex === preset.hex}
             onPress={() => onChange(preset.hex)}
-          >
-            <View style={[styles.swatch, { backgroundColor: preset.hex }]} />
-          </ToolButton>
+            icon={<View style={[styles.swatch, { backgroundColor: preset.hex }]} />}
+          />
         ))}
         <ToolButton
           role="radio"
@@ -97,18 +98,16 @@ export const BackdropPicker = ({
   );
 };
 
-const CUSTOM_PICKER_HEIGHT = 104;
-
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     picker: { gap: SPACING.sm },
     choices: { flexDirection: 'row', gap: SPACING.xs },
     swatch: {
-      width: TOOL_ICON_SIZE,
-      height: TOOL_ICON_SIZE,
+      width: SWATCH_SIZE,
+      height: SWATCH_SIZE,
       borderWidth: 1,
       borderColor: colors.inputBorder,
-      borderRadius: TOOL_ICON_SIZE / 2,
+      borderRadius: SWATCH_SIZE / 2,
     },
     customPicker: { flexDirection: 'row', gap: SPACING.sm },
     shadePanel: { flex: 1, height: CUSTOM_PICKER_HEIGHT, borderRadius: RADIUS.input },

@@ -48,10 +48,10 @@ export function renderImage(
   });
 }
 
-/** Returns one byte per pixel, in row-major order. */
-export function readAlpha(image: SkImage): Uint8Array {
+/** Returns unpremultiplied RGBA bytes in row-major order. */
+export function readRgbaPixels(image: SkImage): Uint8Array {
   const size = getImageSize(image);
-  const info = { ...size, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul };
+  const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
   const pixels = image.readPixels(0, 0, info);
   if (!(pixels instanceof Uint8Array)) {
     throw new Error(`readPixels failed: width=${size.width} height=${size.height}`);

@@ -1,7 +1,7 @@
 import type { SkImage, SkSurface } from '@shopify/react-native-skia';
 
 import type { Recipe, Stroke } from '../types/edit';
-import type { Rect, Size } from '../types/geometry';
+import type { Size } from '../types/geometry';
 import type { SkiaApi } from '../types/skia';
 import { withDisposal } from './disposal';
 import {
@@ -13,9 +13,9 @@ import {
 import { createSurface, decodeImage } from './images';
 import { type MaskCoverage, measureCoverage } from './maskCoverage';
 import { createScale } from './matrix';
-import { createRect, scaleToLongEdge } from './rects';
-import { BlendMode, ClipOp } from './skiaEnums';
-import { drawStroke, getStrokeBounds } from './strokes';
+import { scaleToLongEdge } from './rects';
+import { BlendMode } from './skiaEnums';
+import { drawStroke } from './strokes';
 
 /** Strokes are rasterised at this size whatever the photo's, so their cost is constant. */
 const MASK_LONG_EDGE = 2048;
@@ -35,7 +35,14 @@ export interface MaskCompositor {
   dispose(): void;
 }
 
-/** Keeps its surface between calls, so that adding or undoing a stroke repaints only that area. */
+function isPrefix(prefix: MaskSource, source: MaskSource): boolean {
+  return (
+    prefix.maskPng === source.maskPng &&
+    prefix.strokes.every((stroke, index) => stroke === source.strokes[index])
+  );
+}
+
+/** Keeps its surface between calls, so that adding a stroke draws that stroke alone. */
 export function createMaskCompositor(skia: SkiaApi, photoSize: Size): MaskCompositor {
   const size = scaleToLongEdge(photoSize, MASK_LONG_EDGE);
   const matrix = createScale(size.width, size.height);
@@ -50,33 +57,22 @@ export function createMaskCompositor(skia: SkiaApi, photoSize: Size): MaskCompos
     }
   }
 
-  function repaintArea(context: DrawContext, { maskPng, strokes }: MaskSource, area: Rect): void {
-    const { canvas, track } = context;
-    const baseMask = maskPng && track(decodeImage(skia, maskPng));
+  function paintBaseMask(context: DrawContext, maskPng: Uint8Array | undefined): void {
+    const baseMask = maskPng && context.track(decodeImage(skia, maskPng));
     const paint = baseMask
       ? createShaderPaint(context, createImageShader(context, baseMask, matrix))
       : createColorPaint(context, KEPT_HEX);
     paint.setBlendMode(BlendMode.Src);
-    canvas.save();
-    canvas.clipRect(area, ClipOp.Intersect, false);
-    canvas.drawPaint(paint);
-    paintStrokes(context, strokes);
-    canvas.restore();
+    context.canvas.drawPaint(paint);
   }
 
   function paintChanges(context: DrawContext, source: MaskSource): void {
-    if (!paintedSource || paintedSource.maskPng !== source.maskPng) {
-      repaintArea(context, source, createRect(size));
-      return;
+    if (paintedSource && isPrefix(paintedSource, source)) {
+      paintStrokes(context, source.strokes.slice(paintedSource.strokes.length));
+    } else {
+      paintBaseMask(context, source.maskPng);
+      paintStrokes(context, source.strokes);
     }
-    const paintedStrokes = paintedSource.strokes;
-    const changeIndex = paintedStrokes.findIndex((stroke, i) => stroke !== source.strokes[i]);
-    if (changeIndex === -1) {
-      paintStrokes(context, source.strokes.slice(paintedStrokes.length));
-      return;
-    }
-    const changed = [...paintedStrokes.slice(changeIndex), ...source.strokes.slice(changeIndex)];
-    repaintArea(context, source, getStrokeBounds(changed, matrix));
   }
 
   function renderMaskImage(source: MaskSource): SkImage | undefined {

@@ -4,7 +4,7 @@ import type { Point, Rect, Size } from '../types/geometry';
 import type { SkiaApi } from '../types/skia';
 import { withDisposal } from './disposal';
 import { createImageShader, createShaderPaint } from './drawing';
-import { getImageSize, readAlpha, renderImage } from './images';
+import { getImageSize, readRgbaPixels, renderImage } from './images';
 import { createScale } from './matrix';
 import { getCorners, scaleToLongEdge } from './rects';
 
@@ -24,12 +24,12 @@ export interface MaskCoverage {
 }
 
 /** Returns, for each row of the grid, its runs of cells that satisfy `predicate`. */
-function findRuns(alphas: Uint8Array, grid: Size, predicate: (alpha: number) => boolean): Rect[][] {
+function findRuns(pixels: Uint8Array, grid: Size, predicate: (alpha: number) => boolean): Rect[][] {
   return Array.from({ length: grid.height }, (_, row) => {
     const runs: Rect[] = [];
     let runLength = 0;
     for (let column = 0; column <= grid.width; column += 1) {
-      if (column < grid.width && predicate(alphas[row * grid.width + column] ?? 0)) {
+      if (column < grid.width && predicate(pixels[(row * grid.width + column) * 4 + 3] ?? 0)) {
         runLength += 1;
       } else if (runLength > 0) {
         runs.push({
@@ -57,10 +57,10 @@ export function measureCoverage(skia: SkiaApi, mask: SkImage): MaskCoverage {
     const shader = createImageShader(context, mask, createScale(grid.width, grid.height));
     canvas.drawPaint(createShaderPaint(context, shader));
   });
-  const alphas = withDisposal((track) => readAlpha(track(gridImage)));
+  const pixels = withDisposal((track) => readRgbaPixels(track(gridImage)));
   return {
-    keptRects: findRuns(alphas, grid, (alpha) => alpha > 0).flat(),
-    removedRects: findRuns(alphas, grid, (alpha) => alpha < 255).flat(),
-    outline: findRuns(alphas, grid, (alpha) => alpha >= MIN_OUTLINE_ALPHA).flatMap(getRowCorners),
+    keptRects: findRuns(pixels, grid, (alpha) => alpha > 0).flat(),
+    removedRects: findRuns(pixels, grid, (alpha) => alpha < 255).flat(),
+    outline: findRuns(pixels, grid, (alpha) => alpha >= MIN_OUTLINE_ALPHA).flatMap(getRowCorners),
   };
 }

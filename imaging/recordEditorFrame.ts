@@ -5,15 +5,21 @@ import type { SkiaApi } from '../types/skia';
 import { getBackdropHex } from '../utils/edit';
 import { withDisposal } from './disposal';
 import { drawCropOverlay } from './drawCropOverlay';
-import { createColorPaint, type DrawContext } from './drawing';
+import {
+  createColorPaint,
+  createImageShader,
+  createShaderPaint,
+  type DrawContext,
+} from './drawing';
 import { clipToPhoto, createPhotoPaint, drawPhoto, type PhotoLayer } from './drawPhoto';
 import { type EditorScene, getSceneLayout, getScreenCropWindow } from './editorScene';
 import { snapLayout, transformLayout } from './layout';
 import { createScale } from './matrix';
+import { BlendMode } from './skiaEnums';
 import { drawStroke } from './strokes';
 
 /** While brushing, removed parts show through the backdrop colour at this opacity. */
-const REMOVED_TINT_OPACITY = 0.75;
+const REMOVED_TINT_OPACITY = 0.7;
 
 export interface EditorFrame {
   scene: EditorScene;
@@ -25,25 +31,30 @@ export interface EditorFrame {
   pixelRatio: number;
 }
 
+/** Draws the whole photo, and tints what the mask and the live strokes remove. */
 function drawBrushView(context: DrawContext, layer: PhotoLayer, frame: EditorFrame): void {
   'worklet';
-  const { mask, liveStrokes, scene } = frame;
-  const { matrix, clip } = layer.layout;
-  const tint = createColorPaint(context, getBackdropHex(scene.adjustments), REMOVED_TINT_OPACITY);
+  const { skia, canvas, track } = context;
+  const { matrix } = layer.layout;
+  const tintHex = getBackdropHex(frame.scene.adjustments);
+  const tintPaint = createColorPaint(context, tintHex, REMOVED_TINT_OPACITY);
   drawPhoto(context, layer);
-  if (mask) {
-    context.canvas.drawRect(clip, tint);
-    drawPhoto(context, { ...layer, mask });
-  }
-  context.canvas.save();
+
+  canvas.save();
   clipToPhoto(context, layer.layout);
-  for (const stroke of liveStrokes) {
+  if (frame.mask) {
+    const tint = track(skia.Shader.MakeColor(tintPaint.getColor()));
+    const mask = createImageShader(context, frame.mask, matrix);
+    const maskedTint = track(skia.Shader.MakeBlend(BlendMode.DstOut, tint, mask));
+    canvas.drawPaint(createShaderPaint(context, maskedTint));
+  }
+  for (const stroke of frame.liveStrokes) {
     drawStroke(context, stroke, matrix, createPhotoPaint(context, layer));
     if (stroke.mode === 'remove') {
-      drawStroke(context, stroke, matrix, tint);
+      drawStroke(context, stroke, matrix, tintPaint);
     }
   }
-  context.canvas.restore();
+  canvas.restore();
 }
 
 function drawEditorFrame(context: DrawContext, frame: EditorFrame): void {
@@ -51,7 +62,10 @@ function drawEditorFrame(context: DrawContext, frame: EditorFrame): void {
   const { canvas } = context;
   const { scene, image, mask, pixelRatio } = frame;
   const sceneLayout = getSceneLayout(scene);
-  canvas.drawRect(sceneLayout.frame, createColorPaint(context, getBackdropHex(scene.adjustments)));
+  if (scene.view === 'result' || scene.isCutout) {
+    const backdropPaint = createColorPaint(context, getBackdropHex(scene.adjustments));
+    canvas.drawRect(sceneLayout.frame, backdropPaint);
+  }
 
   const layout = snapLayout(transformLayout(sceneLayout, createScale(pixelRatio, pixelRatio)));
   const layer = { image, layout, tone: scene.adjustments };

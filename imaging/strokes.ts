@@ -1,10 +1,8 @@
 import type { SkPaint } from '@shopify/react-native-skia';
 
 import type { Stroke } from '../types/edit';
-import type { Rect } from '../types/geometry';
 import type { DrawContext } from './drawing';
-import { getMappedBounds, getMappedLongEdge, mapPoint, type Matrix } from './matrix';
-import { insetRect } from './rects';
+import { getMappedLongEdge, mapPoint, type Matrix } from './matrix';
 import { PaintStyle, StrokeCap, StrokeJoin } from './skiaEnums';
 
 /** Fills the area of `stroke` with `fill`. `matrix` maps normalised coordinates to the canvas. */
@@ -30,11 +28,4 @@ export function drawStroke(
   paint.setStrokeJoin(StrokeJoin.Round);
   paint.setStrokeWidth(stroke.size * getMappedLongEdge(matrix));
   canvas.drawPath(track(builder.detach()), paint);
-}
-
-/** A box around everything that the non-empty `strokes` cover, including their anti-aliasing. */
-export function getStrokeBounds(strokes: Stroke[], matrix: Matrix): Rect {
-  const points = strokes.flatMap((stroke) => stroke.points.map(([x, y]) => ({ x, y })));
-  const maxSize = strokes.reduce((maximum, { size }) => Math.max(maximum, size), 0);
-  return insetRect(getMappedBounds(matrix, points), -maxSize * getMappedLongEdge(matrix) - 1);
 }

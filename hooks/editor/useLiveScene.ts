@@ -6,8 +6,8 @@ import type { EditorScene, EditorView } from '../../imaging/editorScene';
 import { INITIAL_VIEWPORT } from '../../imaging/viewport';
 import type { Adjustments, Recipe } from '../../types/edit';
 import type { Size } from '../../types/geometry';
+import type { ExportSettings } from '../../types/preferences';
 import { EXPORT_ASPECT_RATIOS } from '../../utils/exportSettings';
-import { useSettings } from '../useSettings';
 import { useLiveMask } from './useLiveMask';
 
 export type LiveScene = ReturnType<typeof useLiveScene>;
@@ -16,8 +16,12 @@ export type LiveScene = ReturnType<typeof useLiveScene>;
  * Mirrors `recipe` in shared values. Gestures change them on the UI runtime without a React
  * render, and commit to the recipe when they end.
  */
-export function useLiveScene({ width, height }: Size, recipe: Recipe, view: EditorView) {
-  const { ratio, fitMode } = useSettings().settings.exportDefaults;
+export function useLiveScene(
+  { width, height }: Size,
+  recipe: Recipe,
+  view: EditorView,
+  { ratio, fitMode }: ExportSettings,
+) {
   const frameRatio = EXPORT_ASPECT_RATIOS[ratio];
   const { mask, pendingStrokes } = useLiveMask({ width, height }, recipe);
   const adjustments = useSharedValue(recipe.adjustments);

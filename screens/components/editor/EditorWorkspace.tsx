@@ -12,12 +12,14 @@ import { useBrush } from '../../../hooks/editor/useBrush';
 import { useEditor } from '../../../hooks/editor/useEditor';
 import type { EditorSource } from '../../../hooks/editor/useEditorSource';
 import { useLiveScene } from '../../../hooks/editor/useLiveScene';
+import { useExportSettings } from '../../../hooks/useExportSettings';
 import type { Photo } from '../../../types/item';
 import { BackgroundPanel } from './BackgroundPanel';
 import { CropPanel } from './CropPanel';
 import { CutoutPanel } from './CutoutPanel';
 import { EditorCanvas } from './EditorCanvas';
 import { type EditorMode, EditorToolbar } from './EditorToolbar';
+import { ExportRatioButton } from './ExportRatioButton';
 import { TonePanel } from './TonePanel';
 
 /** Fits every panel, so that the photo does not move when the mode changes. */
@@ -37,7 +39,9 @@ export const EditorWorkspace = ({ itemId, photo, source }: EditorWorkspaceProps)
   const brush = useBrush();
   const editor = useEditor(itemId, photo, source.savedRecipe);
   const modeView = mode === 'crop' ? 'crop' : 'result';
-  const liveScene = useLiveScene(photo, editor.recipe, brush.mode ? 'brush' : modeView);
+  const view = brush.mode ? 'brush' : modeView;
+  const { settings, setSettings } = useExportSettings(itemId);
+  const liveScene = useLiveScene(photo, editor.recipe, view, settings);
 
   const changeMode = (nextMode: EditorMode) => {
     brush.setMode(null);
@@ -75,6 +79,12 @@ export const EditorWorkspace = ({ itemId, photo, source }: EditorWorkspaceProps)
           canCompare={mode !== 'crop'}
           onEdit={editor.editRecipe}
         />
+        {view === 'result' && (
+          <ExportRatioButton
+            ratio={settings.ratio}
+            onChange={(ratio) => setSettings({ ...settings, ratio })}
+          />
+        )}
       </View>
       <View style={styles.column}>
         <EditorToolbar editor={editor} mode={mode} onModeChange={changeMode} />

@@ -7,7 +7,7 @@ import { bindSlider, type PanelProps } from './PanelParts';
 /** The track colours depict each slider's effect, so they do not follow the theme. */
 const TONE_SLIDERS = [
   { key: 'exposure', trackColors: ['#000000', '#FFFFFF'] },
-  { key: 'contrast', trackColors: ['#808080', '#808080', '#000000', '#FFFFFF'] },
+  { key: 'contrast', trackColors: ['#666666', '#FFFFFF'] },
   { key: 'warmth', trackColors: ['#4DA3FF', '#E6E6E6', '#FFA53D'] },
 ] as const;
 
