@@ -20,7 +20,7 @@ const ErrorFallback = ({ resetErrorBoundary }: FallbackProps) => {
   return (
     <SafeAreaView role="main" edges={['top', 'left', 'right']} style={styles.screen}>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="header" isCentered>
+        <AppText role="heading" aria-level={1} variant="header" isCentered>
           {t('common.appName')}
         </AppText>
         <EmptyState

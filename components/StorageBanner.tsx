@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SPACING } from '../constants/theme';
@@ -18,23 +18,27 @@ export const StorageBanner = () => {
     return null;
   }
   return (
-    <Notice
-      kind="error"
-      title={t('storage.unsaved')}
-      message={describeError(saveError)}
-      style={styles.banner}
-    >
-      <Button
-        label={t('common.tryAgain')}
-        onPress={saveStore.getState().flush}
-        isCompact
-        style={styles.action}
-      />
-    </Notice>
+    <ScrollView style={styles.container}>
+      <Notice
+        kind="error"
+        title={t('storage.unsaved')}
+        message={describeError(saveError)}
+        style={styles.banner}
+      >
+        <Button
+          label={t('common.tryAgain')}
+          onPress={saveStore.getState().flush}
+          isCompact
+          style={styles.action}
+        />
+      </Notice>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
+  // With large text the banner would otherwise leave no room for the screen below it.
+  container: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
   banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
   action: { alignSelf: 'flex-start' },
 });
