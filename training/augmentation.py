@@ -11,6 +11,8 @@ from textures import (
     create_solid_image,
     draw_colour_block_mask,
     draw_print_mask,
+    draw_strap_mask,
+    draw_surround_mask,
     sample_colour,
 )
 
@@ -73,7 +75,7 @@ def restyle_garment(photo: Pixels, mask: Pixels, textures: TextureLibrary) -> Pi
     if random.random() < 0.22:
         photo = blend_images(sample_fabric(), photo, mask)
     if random.random() < 0.17:
-        photo = blend_images(sample_fabric(), photo, np.minimum(mask, draw_colour_block_mask(size)))
+        photo = blend_images(sample_fabric(), photo, np.minimum(mask, draw_colour_block_mask(mask)))
     if random.random() < 0.15:
         interior = cv2.erode(mask, np.ones((size // 10, size // 10), np.uint8))
         photo = blend_images(sample_fabric(), photo, np.minimum(interior, draw_print_mask(size)))
@@ -95,6 +97,20 @@ def create_backdrop(size: int, textures: TextureLibrary) -> Pixels:
         rotated = np.ascontiguousarray(np.rot90(region, random.randrange(4)))
         backdrop = blend_images(textures.backdrops.sample_texture(size), backdrop, rotated)
     return backdrop
+
+
+def add_surround(photo: Pixels, mask: Pixels, textures: TextureLibrary) -> Pixels:
+    """Enclose the backdrop in another surface, so that it has an outline of its own."""
+    size = photo.shape[0]
+    surface = cv2.convertScaleAbs(textures.sample_backdrop(size), alpha=random.uniform(0.15, 1.1))
+    return blend_images(surface, photo, np.minimum(draw_surround_mask(size), 255 - mask))
+
+
+def add_straps(photo: Pixels, mask: Pixels) -> tuple[Pixels, Pixels]:
+    straps = draw_strap_mask(mask)
+    colour = tuple(int(value) for value in cv2.mean(photo, mask)[:3])
+    fabric = create_solid_image(photo.shape[0], colour)
+    return blend_images(fabric, photo, np.minimum(straps, 255 - mask)), np.maximum(mask, straps)
 
 
 def cast_shadow(backdrop: Pixels, mask: Pixels) -> Pixels:
@@ -144,8 +160,12 @@ def augment_sample(sample: Sample, size: int, textures: TextureLibrary) -> Sampl
     elif is_label_complete and random.random() < 0.15:
         photo = blend_images(photo, cast_shadow(photo, mask), mask)
     if is_label_complete:
+        if random.random() < 0.25:
+            photo = add_surround(photo, mask, textures)
+        if random.random() < 0.08:
+            photo, mask = add_straps(photo, mask)
         photo = restyle_garment(photo, mask, textures)
-    return Sample(simulate_camera(photo), transformed.label)
+    return Sample(simulate_camera(photo), np.dstack([mask, transformed.label[..., 1]]))
 
 
 def create_negative_sample(size: int, textures: TextureLibrary) -> Sample:

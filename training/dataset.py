@@ -17,6 +17,8 @@ Split = Literal["train", "validation"]
 VALIDATION_MODULUS = 5
 MAX_PHOTOS_PER_VALIDATION_CONTRIBUTOR = 25
 MIN_PATCH_SIZE = 24
+# These kinds are rare and vary most in shape.
+SAMPLING_WEIGHTS = {"Shoes": 2.0, "Hat": 1.5}
 
 
 @dataclass(frozen=True)
@@ -25,11 +27,16 @@ class Sample:
 
     photo: Pixels
     label: Pixels
+    sampling_weight: float = 1
+
+
+def read_photo_index(data_directory: Path) -> list[dict[str, str]]:
+    with (data_directory / "photos.csv").open() as file:
+        return list(csv.DictReader(file))
 
 
 def list_photo_names(data_directory: Path, split: Split) -> list[str]:
-    with (data_directory / "photos.csv").open() as file:
-        rows = list(csv.DictReader(file))
+    rows = read_photo_index(data_directory)
     photo_counts = Counter(row["contributor"] for row in rows)
     validation_contributors = {
         contributor
@@ -70,6 +77,7 @@ def load_samples(
     data_directory: Path, label_directory: Path, split: Split, size: int
 ) -> list[Sample]:
     """Load each photo of `split` that has a label, stretched to `size` x `size`."""
+    kinds = {row["name"]: row["kind"] for row in read_photo_index(data_directory)}
     label_paths = (
         label_directory / f"{name}.png" for name in list_photo_names(data_directory, split)
     )
@@ -77,6 +85,7 @@ def load_samples(
         Sample(
             resize_square(read_photo(data_directory, path.stem), size),
             resize_square(read_label(path), size),
+            SAMPLING_WEIGHTS.get(kinds[path.stem], 1),
         )
         for path in label_paths
         if path.exists()

@@ -9,8 +9,6 @@ import litert_torch
 import numpy as np
 import torch
 from ai_edge_litert.interpreter import Interpreter
-from ai_edge_litert.tools import flatbuffer_utils
-from ai_edge_quantizer import algorithm_manager, qtyping, quantizer
 from torch import Tensor, nn
 from torch.nn import functional
 
@@ -25,8 +23,7 @@ from network import (
 )
 
 PARITY_PHOTO_COUNT = 16
-# In mask levels of 255; float16 weights cause most of the difference.
-MAX_MEAN_DIFFERENCE = 1.0
+MAX_MEAN_DIFFERENCE = 0.05
 # Scales the presence logit so that its sigmoid acts as a gate instead of dimming the mask.
 PRESENCE_GAIN = 16
 
@@ -48,24 +45,12 @@ class CutoutModel(nn.Module):
 
 
 def convert_model(model: CutoutModel) -> bytes:
-    """Return the TFLite flatbuffer, with convolution weights stored as float16."""
+    """Return the TFLite flatbuffer. Float16 weights would run four times slower in LiteRT.js."""
+    sample_inputs = (torch.zeros(1, INPUT_SIZE, INPUT_SIZE, 4),)
     with tempfile.TemporaryDirectory() as directory:
-        float32_path = str(Path(directory) / "float32.tflite")
-        litert_torch.convert(model, (torch.zeros(1, INPUT_SIZE, INPUT_SIZE, 4),)).export(
-            float32_path
-        )
-        weight_quantizer = quantizer.Quantizer(float32_path)
-        weight_quantizer.add_weight_only_config(
-            regex=".*",
-            operation_name=qtyping.TFLOperationName.CONV_2D,
-            num_bits=16,
-            algorithm_key=algorithm_manager.AlgorithmName.FLOAT_CASTING,
-        )
-        quantized = flatbuffer_utils.read_model_from_bytearray(
-            weight_quantizer.quantize().quantized_model
-        )
-    # The quantizer appends weights after the flatbuffer. Inline buffers load in every TFLite API.
-    return bytes(flatbuffer_utils.convert_object_to_bytearray(quantized))
+        path = Path(directory) / "model.tflite"
+        litert_torch.convert(model, sample_inputs).export(str(path))
+        return path.read_bytes()
 
 
 @torch.no_grad()

@@ -19,7 +19,11 @@ def compute_mask_loss(logits: Tensor, labels: Tensor) -> Tensor:
         .contiguous()
         .split(1, dim=1)
     )
-    cross_entropy = functional.binary_cross_entropy_with_logits(logits, target, weight)
+    # Pixels that differ from their neighbourhood, such as straps and narrow gaps, count more.
+    emphasis = (
+        1 + 6 * (functional.avg_pool2d(target, 5, 1, 2, count_include_pad=False) - target).abs()
+    )
+    cross_entropy = functional.binary_cross_entropy_with_logits(logits, target, weight * emphasis)
     probability = logits.sigmoid()
     intersection = (probability * target * weight).sum(dim=(1, 2, 3))
     union = ((probability + target) * weight).sum(dim=(1, 2, 3)) - intersection

@@ -4,6 +4,8 @@ Each output PNG holds the mask in its first channel and the loss weight in its s
 """
 
 import argparse
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from pathlib import Path
 
 import cv2
@@ -60,14 +62,31 @@ def create_pseudo_label(probabilities: Probabilities) -> Pixels | None:
 
 
 def repair_label(label: Pixels, probabilities: Probabilities) -> Pixels:
-    """Overrule the source mask, away from the outline, where the teacher is confident."""
+    """Make translucent fabric opaque, and ignore areas that the teacher finds to be backdrop."""
     is_garment = cv2.erode(probabilities, np.ones((9, 9), np.uint8)) > 0.9
-    is_backdrop = cv2.dilate(probabilities, np.ones((21, 21), np.uint8)) < 0.03
+    is_backdrop = cv2.dilate(probabilities, np.ones((9, 9), np.uint8)) < 0.1
     mask, weight = label[..., 0].copy(), label[..., 1].copy()
     # Fully transparent pixels stay: they may be a narrow gap that the teacher cannot resolve.
     mask[is_garment & remove_thin_areas(mask > 0, 3)] = 255
-    mask[is_backdrop] = 0
+    # Thin parts keep their weight: they may be straps that the teacher misses.
+    weight[is_backdrop & remove_thin_areas(mask > 0, 11)] = 0
     return np.dstack([mask, weight])
+
+
+def relabel_photo(
+    network: CoarseNetwork, data_directory: Path, output_directory: Path, name: str
+) -> bool:
+    """Write the label of photo `name`, and return whether it has one."""
+    probabilities = predict_probabilities(network, read_photo(data_directory, name))
+    source_path = data_directory / "masks" / f"{name}.png"
+    label = (
+        repair_label(read_label(source_path), probabilities)
+        if source_path.exists()
+        else create_pseudo_label(probabilities)
+    )
+    if label is not None:
+        cv2.imwrite(str(output_directory / f"{name}.png"), np.pad(label, ((0, 0), (0, 0), (0, 1))))
+    return label is not None
 
 
 def main() -> None:
@@ -77,26 +96,17 @@ def main() -> None:
     )
     parser.add_argument("--coarse", type=Path, required=True, help="output of train_coarse.py")
     parser.add_argument("--output", type=Path, required=True, help="label directory to create")
+    parser.add_argument("--workers", type=int, default=2)
     arguments = parser.parse_args()
 
+    torch.set_num_threads(1)
     cv2.setNumThreads(0)
     network = load_coarse_network(arguments.coarse)
     arguments.output.mkdir(parents=True)
     names = list_photo_names(arguments.data, "train")
-    label_count = 0
-    for name in names:
-        probabilities = predict_probabilities(network, read_photo(arguments.data, name))
-        source_path = arguments.data / "masks" / f"{name}.png"
-        label = (
-            repair_label(read_label(source_path), probabilities)
-            if source_path.exists()
-            else create_pseudo_label(probabilities)
-        )
-        if label is not None:
-            cv2.imwrite(
-                str(arguments.output / f"{name}.png"), np.pad(label, ((0, 0), (0, 0), (0, 1)))
-            )
-            label_count += 1
+    relabel = partial(relabel_photo, network, arguments.data, arguments.output)
+    with ThreadPoolExecutor(arguments.workers) as executor:
+        label_count = sum(executor.map(relabel, names))
     print(f"Labelled {label_count} of {len(names)} training photos")
 
 

@@ -74,22 +74,53 @@ def draw_print_mask(size: int) -> Pixels:
     return mask
 
 
-def draw_colour_block_mask(size: int) -> Pixels:
-    """Draw the region of a second fabric: a band, one end, or both sleeves."""
-    mask = np.zeros((size, size), np.uint8)
-    start = int(size * random.uniform(0.2, 0.8))
+def draw_colour_block_mask(garment_mask: Pixels) -> Pixels:
+    """Draw the region of a second fabric: a band, a waistband or yoke, a hem, or both sleeves."""
+    size = garment_mask.shape[0]
+    left, top, width, height = cv2.boundingRect(cv2.compare(garment_mask, 127, cv2.CMP_GT))
+    mask = np.zeros_like(garment_mask)
+    depth = int(height * 2 ** random.uniform(-4, -0.8))
     kind = random.choice(["band", "top", "bottom", "sleeves"])
     if kind == "band":
-        mask[start : start + int(size * random.uniform(0.05, 0.3))] = 255
+        start = top + int(height * random.uniform(0.1, 0.7))
+        mask[start : start + depth] = 255
     elif kind == "top":
-        mask[:start] = 255
+        mask[: top + depth] = 255
     elif kind == "bottom":
-        mask[start:] = 255
+        mask[top + height - depth :] = 255
     else:
-        width = int(size * random.uniform(0.2, 0.36))
-        mask[:, :width] = mask[:, -width:] = 255
-    matrix = cv2.getRotationMatrix2D((size / 2, size / 2), random.gauss(0, 10), 1)
+        sleeve_width = int(width * random.uniform(0.08, 0.28))
+        mask[:, : left + sleeve_width] = mask[:, left + width - sleeve_width :] = 255
+    matrix = cv2.getRotationMatrix2D((size / 2, size / 2), random.gauss(0, 5), 1)
     return np.asarray(cv2.warpAffine(mask, matrix, (size, size), borderMode=cv2.BORDER_REPLICATE))
+
+
+def draw_surround_mask(size: int) -> Pixels:
+    """Draw the area around a rug, blanket or door that fills most of the frame."""
+    left, top, right, bottom = np.random.uniform(-0.08, 0.17, 4)
+    corners = np.array([[left, top], [1 - right, top], [1 - right, 1 - bottom], [left, 1 - bottom]])
+    corners += np.random.normal(0, 0.025, corners.shape)
+    mask = np.full((size, size), 255, np.uint8)
+    cv2.fillConvexPoly(mask, (corners * size).astype(np.int32), 0, cv2.LINE_AA)
+    return mask
+
+
+def draw_strap_mask(garment_mask: Pixels) -> Pixels:
+    """Draw two thin loops that rise from the garment's upper edge."""
+    size = garment_mask.shape[0]
+    is_garment = cv2.compare(garment_mask, 127, cv2.CMP_GT)
+    left, _, width, _ = cv2.boundingRect(is_garment)
+    mask = np.zeros_like(garment_mask)
+    axes = (int(size * random.uniform(0, 0.05)), int(size * random.uniform(0.08, 0.22)))
+    thickness = max(1, round(size * random.uniform(0.004, 0.02)))
+    end_angle = random.choice([270, 450])
+    for fraction in (0.3, 0.7):
+        x = left + int(width * fraction)
+        centre = (x, int(is_garment[:, x].argmax()))
+        cv2.ellipse(
+            mask, centre, axes, random.gauss(0, 15), 90, end_angle, 255, thickness, cv2.LINE_AA
+        )
+    return mask
 
 
 class PatchSampler:

@@ -96,6 +96,7 @@ def run_worker(
     np.random.seed()  # A forked worker inherits its parent's NumPy generator state.
     size = arguments.size
     textures = TextureLibrary(samples)
+    sampling_weights = [sample.sampling_weight for sample in samples]
     validation_samples = load_samples(arguments.data, arguments.data / "masks", "validation", size)
     optimizer = create_optimizer(network)
     average = AveragedModel(
@@ -112,7 +113,7 @@ def run_worker(
             group["lr"] = rate * group["rate_factor"]
         positives = [
             augment_sample(sample, size, textures)
-            for sample in random.sample(samples, POSITIVES_PER_BATCH)
+            for sample in random.choices(samples, sampling_weights, k=POSITIVES_PER_BATCH)
         ]
         loss = compute_batch_loss(network, positives, create_negative_sample(size, textures))
         optimizer.zero_grad()
