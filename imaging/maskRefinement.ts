@@ -11,7 +11,12 @@ import type { SkiaApi } from '../types/skia';
 import { yieldToEventLoop } from '../utils/scheduling';
 import { type Track, withAsyncDisposal } from './disposal';
 import { renderImage } from './images';
-import { GUIDED_EDGE_SHADER, LOCAL_STATISTICS_SHADER, STATISTIC } from './maskRefinementShaders';
+import {
+  GUIDED_EDGE_SHADER,
+  LOCAL_STATISTICS_SHADER,
+  SMOOTHED_MASK_SHADER,
+  STATISTIC,
+} from './maskRefinementShaders';
 import {
   findOutlineRuns,
   findRuns,
@@ -20,10 +25,12 @@ import {
   OPAQUE,
   type Run,
 } from './maskRuns';
+import { scaleSize } from './rects';
 import { AlphaType, BlendMode, ColorType, FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
 /** The shaders run only within this many cells of the outline, a few percent of the frame. */
 const EDGE_RADIUS = 2;
+const CELLS_PER_STATISTICS_PIXEL = 2;
 
 export interface RefinementInput {
   photo: SkImage;
@@ -48,14 +55,17 @@ function compileShader({ skia, track }: DrawingContext, source: string): SkRunti
   return track(effect);
 }
 
-function createImageShader(
-  { track }: DrawingContext,
+/** Stretches `image` over `grid`, so that every shader works in cell coordinates. */
+function createCellShader(
+  { skia, track }: DrawingContext,
   image: SkImage,
+  grid: Size,
   filter: keyof typeof FilterMode,
 ): SkShader {
-  return track(
-    image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode[filter], MipmapMode.None),
-  );
+  const matrix = track(skia.Matrix());
+  matrix.scale(grid.width / image.width(), grid.height / image.height());
+  const { Clamp } = TileMode;
+  return track(image.makeShaderOptions(Clamp, Clamp, FilterMode[filter], MipmapMode.None, matrix));
 }
 
 function createRunsPath({ skia, track }: DrawingContext, runs: readonly Run[]): SkPath {
@@ -98,26 +108,46 @@ function createMaskImage(
   return track(image);
 }
 
-/** Returns one image for each STATISTIC, in the order that GUIDED_EDGE_SHADER declares them. */
-async function renderLocalStatistics(
+/** Renders `shader` along the outline, at one pixel for each `cellsPerPixel` cells. */
+function rasterizeAlongOutline(
+  context: DrawingContext,
+  selection: MaskGrid,
+  shader: SkShader,
+  cellsPerPixel: number,
+): SkShader {
+  // Bilinear sampling reads one pixel beyond EDGE_RADIUS.
+  const path = createRunsPath(context, findOutlineRuns(selection, EDGE_RADIUS + cellsPerPixel));
+  const image = renderImage(context.skia, scaleSize(selection, 1 / cellsPerPixel), (canvas) => {
+    canvas.scale(1 / cellsPerPixel, 1 / cellsPerPixel);
+    fillPath(context, canvas, path, shader);
+  });
+  return createCellShader(context, context.track(image), selection, 'Linear');
+}
+
+async function createEdgeShader(
   context: DrawingContext,
   input: RefinementInput,
-): Promise<SkImage[]> {
-  const effect = compileShader(context, LOCAL_STATISTICS_SHADER);
-  const children = [input.smallPhoto, createMaskImage(context, input)].map((image) =>
-    createImageShader(context, image, 'Nearest'),
-  );
-  // Bilinear sampling reads one cell beyond EDGE_RADIUS.
-  const path = createRunsPath(context, findOutlineRuns(input.selection, EDGE_RADIUS + 1));
-  const images: SkImage[] = [];
-  for (const statistic of Object.values(STATISTIC)) {
-    const image = renderImage(context.skia, input.selection, (canvas) =>
-      fillPath(context, canvas, path, effect.makeShaderWithChildren([statistic], children)),
-    );
-    images.push(context.track(image));
+): Promise<SkShader> {
+  const { selection } = input;
+  const photo = createCellShader(context, input.photo, selection, 'Linear');
+  const smallPhoto = createCellShader(context, input.smallPhoto, selection, 'Nearest');
+  const mask = createCellShader(context, createMaskImage(context, input), selection, 'Nearest');
+
+  const statisticsEffect = compileShader(context, LOCAL_STATISTICS_SHADER);
+  const statistics: SkShader[] = [];
+  for (const statistic of [
+    STATISTIC.garmentColor,
+    STATISTIC.backdropColor,
+    STATISTIC.separability,
+  ]) {
+    const shader = statisticsEffect.makeShaderWithChildren([statistic], [smallPhoto, mask]);
+    statistics.push(rasterizeAlongOutline(context, selection, shader, CELLS_PER_STATISTICS_PIXEL));
     await yieldToEventLoop();
   }
-  return images;
+
+  const blur = compileShader(context, SMOOTHED_MASK_SHADER).makeShaderWithChildren([], [mask]);
+  const children = [photo, ...statistics, rasterizeAlongOutline(context, selection, blur, 1)];
+  return compileShader(context, GUIDED_EDGE_SHADER).makeShaderWithChildren([], children);
 }
 
 /**
@@ -131,12 +161,8 @@ export function refineMask(
 ): Promise<SkImage> {
   return withAsyncDisposal(async (track) => {
     const context = { skia, track };
-    const { photo, selection } = input;
-    const statistics = await renderLocalStatistics(context, input);
-    const edgeShader = compileShader(context, GUIDED_EDGE_SHADER).makeShaderWithChildren(
-      [photo.width() / selection.width, photo.height() / selection.height],
-      [photo, ...statistics].map((image) => createImageShader(context, image, 'Linear')),
-    );
+    const { selection } = input;
+    const edgeShader = await createEdgeShader(context, input);
     const selectionPath = createRunsPath(context, findRuns(selection, OPAQUE));
     const edgePath = createRunsPath(context, findOutlineRuns(selection, EDGE_RADIUS));
 

@@ -1,10 +1,9 @@
 /** Values of the `statistic` uniform of LOCAL_STATISTICS_SHADER. */
-export const STATISTIC = { garmentColor: 0, backdropColor: 1, outline: 2 } as const;
+export const STATISTIC = { garmentColor: 0, backdropColor: 1, separability: 2 } as const;
 
 /**
- * Runs at the mask's resolution and describes each cell's neighbourhood: the mean garment colour,
- * the mean backdrop colour, or (red) the smoothed mask and (green) how well colour separates the
- * two. Separability is low for white on white and for busy patterns.
+ * Describes a mask cell's neighbourhood: the mean garment colour, the mean backdrop colour, or how
+ * well colour separates the two. Separability is low for white on white and for busy patterns.
  */
 export const LOCAL_STATISTICS_SHADER = `
 uniform shader photo;
@@ -36,16 +35,25 @@ float4 main(float2 position) {
   if (statistic == ${STATISTIC.garmentColor}) return garment.rgb1;
   if (statistic == ${STATISTIC.backdropColor}) return backdrop.rgb1;
 
-  float smoothedMask = 0;
-  for (float y = -1; y <= 1; y += 1) {
-    for (float x = -1; x <= 1; x += 1) {
-      smoothedMask += mask.eval(position + float2(x, y)).a * (2 - abs(x)) * (2 - abs(y)) / 16;
-    }
-  }
   float variance = squareSums.x / garmentSum.a - dot(garment, garment)
     + squareSums.y / backdropSum.a - dot(backdrop, backdrop);
   float contrast = dot(garment - backdrop, garment - backdrop);
-  return float4(smoothedMask, contrast / (contrast + 2 * variance + NOISE_VARIANCE), 0, 1);
+  return float4(contrast / (contrast + 2 * variance + NOISE_VARIANCE));
+}
+`;
+
+/** A 3 x 3 binomial blur, which turns the mask's stepped edge into a ramp. */
+export const SMOOTHED_MASK_SHADER = `
+uniform shader mask;
+
+float4 main(float2 position) {
+  float sum = 0;
+  for (float y = -1; y <= 1; y += 1) {
+    for (float x = -1; x <= 1; x += 1) {
+      sum += mask.eval(position + float2(x, y)).a * (2 - abs(x)) * (2 - abs(y));
+    }
+  }
+  return float4(sum / 16);
 }
 `;
 
@@ -57,21 +65,24 @@ export const GUIDED_EDGE_SHADER = `
 uniform shader photo;
 uniform shader garmentColor;
 uniform shader backdropColor;
-uniform shader outline;
-uniform float2 photoPixelsPerCell;
+uniform shader separability;
+uniform shader smoothedMask;
 
 const float COLOR_WEIGHT = 0.74;
 const float FEATHER = 0.13;
+// Where colour cannot locate the edge, it moves inwards by about a third of a cell.
+const float INSET = 0.15;
 
 float4 main(float2 position) {
   float3 backdrop = backdropColor.eval(position).rgb;
   float3 axis = garmentColor.eval(position).rgb - backdrop;
-  float3 color = photo.eval(position * photoPixelsPerCell).rgb;
+  float3 color = photo.eval(position).rgb;
   float garmentFraction = dot(color - backdrop, axis) / max(dot(axis, axis), 0.0001);
   // The ramp is centred above 0.5, so that mixed pixels leave no rim of the old backdrop.
   float colorScore = smoothstep(0.25, 1.0, garmentFraction) - 0.5;
-  float2 maskAndSeparability = outline.eval(position).rg;
-  float score = maskAndSeparability.x - 0.5 + COLOR_WEIGHT * maskAndSeparability.y * colorScore;
+  float confidence = separability.eval(position).a;
+  float maskScore = smoothedMask.eval(position).a - 0.5;
+  float score = maskScore + mix(-INSET, COLOR_WEIGHT * colorScore, confidence);
   return float4(smoothstep(-FEATHER, FEATHER, score));
 }
 `;
