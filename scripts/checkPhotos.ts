@@ -17,8 +17,6 @@ const STEP_TIMEOUT_MS = 180_000;
 type CheckResult = { extension: 'zip'; content: Buffer } | { extension: 'txt'; content: string };
 
 async function checkPhoto(page: Page, inputPath: string): Promise<CheckResult> {
-  page.setDefaultTimeout(STEP_TIMEOUT_MS);
-  await openApp(page);
   await getButton(page, 'New Item').last().click();
   await getButton(page, 'Import Front').click();
   await chooseImportFiles(page, [inputPath]);
@@ -29,24 +27,34 @@ async function checkPhoto(page: Page, inputPath: string): Promise<CheckResult> {
     .first()
     .waitFor();
   if (await failureAlert.isVisible()) {
-    return { extension: 'txt', content: await failureAlert.innerText() };
+    const message = await failureAlert.innerText();
+    await getButton(failureAlert, 'OK').click();
+    return { extension: 'txt', content: message };
   }
   const pack = await exportPack(page, { ratio: '1:1', format: 'jpeg', longEdge: 1080 });
   return { extension: 'zip', content: pack.bytes };
+}
+
+async function deleteOpenItem(page: Page): Promise<void> {
+  await getButton(page, 'Delete').click();
+  await getButton(page.getByRole('dialog'), 'Delete').click();
 }
 
 async function checkPhotos(inputDirectory: string, outputDirectory: string): Promise<void> {
   const entries = await readdir(inputDirectory, { withFileTypes: true });
   await mkdir(outputDirectory, { recursive: true });
   await withBrowserApp(async (browser, url) => {
+    const page = await createPhonePage(browser, url);
+    page.setDefaultTimeout(STEP_TIMEOUT_MS);
+    await openApp(page);
+
     for (const { name } of entries.filter((entry) => !entry.isDirectory())) {
       const outputStem = path.join(outputDirectory, name);
       await rm(`${outputStem}.zip`, { force: true });
       await rm(`${outputStem}.txt`, { force: true });
 
-      const page = await createPhonePage(browser, url);
       const result = await checkPhoto(page, path.join(inputDirectory, name));
-      await page.context().close();
+      await deleteOpenItem(page);
       await writeFile(`${outputStem}.${result.extension}`, result.content);
       console.log(`${name}: ${result.extension === 'zip' ? 'exported' : 'refused'}`);
     }

@@ -3,6 +3,7 @@ import {
   type ImportTarget,
   type PickedFile,
 } from '../services/import/pickedFiles';
+import { assertWithinSizeLimit } from '../services/import/validatePhoto';
 import type { ImportServices } from '../services/import/workingCopy';
 import { hasErrorCode } from '../types/errors';
 import { getImportSlotId } from '../utils/importSlots';
@@ -33,6 +34,8 @@ export async function importFiles(
     const slotId = item && getImportSlotId(item, startSlotId, outcome.importedCount);
     onFileStart?.(fileIndex);
     try {
+      // Refuses a very large file, such as a video, before it is copied.
+      assertWithinSizeLimit(file.size ?? 0);
       await importPhoto(services, itemStore, { itemId, slotId, sourceUri: file.uri, signal });
       outcome.importedCount += 1;
     } catch (error) {
@@ -40,6 +43,7 @@ export async function importFiles(
         await discardPickedFiles(services.fileStore, files.slice(fileIndex));
         break;
       }
+      await discardPickedFiles(services.fileStore, [file]);
       outcome.failures.push({ fileName: file.name, error });
     }
   }

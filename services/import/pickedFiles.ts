@@ -10,6 +10,8 @@ export interface PickedFile {
   uri: string;
   /** For messages only: it never becomes a path, and never decides the format. */
   name: string;
+  /** In bytes, when the picker reports it. */
+  size?: number;
 }
 
 const importTargetSchema = z.object({ itemId: idSchema, slotId: idSchema.optional() });

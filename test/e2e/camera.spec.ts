@@ -121,6 +121,40 @@ test('the overlay covers exactly the 3:4 preview', async ({ page }) => {
   expect(overlayBox.width / overlayBox.height).toBeCloseTo(3 / 4);
 });
 
+test('a turned landscape overlay still fills the preview', async ({ page }) => {
+  await openSeededItem(page);
+  await getButton(page, 'Shoot All').click();
+  await takePhoto(page);
+  await getSwitch(page, 'Overlay').click();
+  await getButton(page, 'Front, Red shirt').click();
+
+  await getButton(page, 'Turn Overlay').click();
+
+  const overlayBox = (await getOverlay(page, 'Front, Red shirt').boundingBox())!;
+  const previewBox = (await page.locator('video').boundingBox())!;
+  expect(overlayBox.width).toBeCloseTo(previewBox.width, 0);
+  expect(overlayBox.height).toBeCloseTo(previewBox.height, 0);
+});
+
+test('a camera that fails to start says so', async ({ page }) => {
+  await openSeededItem(page);
+  await getButton(page, 'Shoot All').click();
+  await takePhoto(page);
+  await expect(getHeading(page, 'Back')).toBeVisible();
+  for (let slotIndex = 1; slotIndex < 6; slotIndex++) {
+    await getButton(page, 'Skip').click();
+  }
+  // A browser also requests the permission through this call, so it can only fail from here on.
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Device in use'));
+  });
+
+  await getButton(page, 'Retake Front').click();
+
+  await expect(page.getByRole('alert')).toContainText("The camera didn't start");
+  await expect(getButton(page, 'Take Photo')).toBeDisabled();
+});
+
 test.describe('with camera permission denied', () => {
   test.use({ permissions: [] });
 

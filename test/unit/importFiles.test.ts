@@ -58,6 +58,14 @@ test('an invalid file is named and takes no slot', async () => {
   expect(getPhotoSlotNames()).toEqual(['Front', 'Back']);
 });
 
+test('a file that the picker reports as over the size limit is not copied', async () => {
+  const importFileSpy = vi.spyOn(context.fileStore, 'importFile');
+  const video = { name: 'holiday.mp4', uri: 'content://downloads/1', size: 4e9 };
+  const outcome = await runImport({ files: [video] });
+  expect(outcome.failures).toMatchObject([{ error: { code: 'fileTooLarge' } }]);
+  expect(importFileSpy).not.toHaveBeenCalled();
+});
+
 test('cancelling keeps the imported photos and reports no failure', async () => {
   const controller = new AbortController();
   const outcome = await runImport({

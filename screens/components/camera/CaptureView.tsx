@@ -94,7 +94,7 @@ export const CaptureView = ({ item, slot, sequence, onCaptured, onImport }: Capt
           />
         )}
       </Viewfinder>
-      {isOverlayEnabled && <OverlayBar overlay={overlay} />}
+      {isOverlayEnabled && cameraStatus !== 'failed' && <OverlayBar overlay={overlay} />}
       <ShutterBar
         hint={t(`camera.hint.${getHintKey(slot, sequence.isRetaking, isWaitingForSave)}`)}
         sequence={sequence}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { PhotoThumbnail } from '../../../components/PhotoThumbnail';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../../../constants/theme';
 import type { Photo } from '../../../types/item';
 import { VIEWFINDER_ASPECT_RATIO } from './Viewfinder';
 
@@ -27,11 +27,16 @@ export const PhotoTile = ({
 }: PhotoTileProps) => (
   <Touchable haptic="light" {...touchableProps} style={[styles.tile, style]}>
     <PhotoThumbnail itemId={itemId} photo={{ ...photo, edit: undefined }} style={styles.photo} />
-    <AppText variant="label" numberOfLines={1}>
+    <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
       {title}
     </AppText>
     {subtitle !== undefined && (
-      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {subtitle}
       </AppText>
     )}

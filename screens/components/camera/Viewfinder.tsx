@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type Dispatch, type ReactNode, type Ref, type SetStateAction, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +21,7 @@ export type CameraStatus = 'starting' | 'ready' | 'failed';
 interface ViewfinderProps {
   cameraRef: Ref<CameraView>;
   status: CameraStatus;
-  onStatusChange: (status: CameraStatus) => void;
+  onStatusChange: Dispatch<SetStateAction<CameraStatus>>;
   /** Drawn over the preview and clipped to it. */
   guides: ReactNode;
   /** Absolutely positioned controls, centred on the preview unless they set an edge. */
@@ -47,9 +47,8 @@ export const Viewfinder = ({
           icon="camera-off-outline"
           title={t('camera.unavailable.title')}
           message={t('camera.unavailable.message')}
-        >
-          <Button label={t('common.tryAgain')} onPress={() => onStatusChange('starting')} />
-        </Notice>
+        />
+        <Button label={t('common.tryAgain')} onPress={() => onStatusChange('starting')} />
       </View>
     );
   }
@@ -68,7 +67,10 @@ export const Viewfinder = ({
             facing="back"
             ratio="4:3"
             responsiveOrientationWhenOrientationLocked
-            onCameraReady={() => onStatusChange('ready')}
+            // The library can report ready after a mount error.
+            onCameraReady={() =>
+              onStatusChange((current) => (current === 'failed' ? current : 'ready'))
+            }
             onMountError={() => onStatusChange('failed')}
             style={styles.preview}
           />
@@ -98,5 +100,5 @@ const styles = StyleSheet.create({
     height: '100%',
     opacity: 0.3,
   },
-  failure: { flex: 1, justifyContent: 'center', padding: SPACING.xl },
+  failure: { flex: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl },
 });
