@@ -11,6 +11,9 @@ import { createNodePhotoDecoder } from '../support/photoDecoder';
 import { createQuadrantPhoto } from '../support/quadrantPhotos';
 
 jest.mock('expo-image-picker');
+jest.mock('../../platform/billing', () => ({
+  createNativeBilling: jest.requireActual('../../dev/standIns/billing').createStandInBilling,
+}));
 
 test('photos picked while the activity was destroyed go to their slot at start-up', async () => {
   const device = createDevice();
