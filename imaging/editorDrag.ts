@@ -66,6 +66,12 @@ export function extendStrokeDrag(drag: StrokeDrag, point: Point): StrokeDrag {
   return { stroke: { ...stroke, points }, lastPoint: point, screenToPhoto };
 }
 
+/** False for a stroke that stays in the margin around the photo. */
+export function isStrokeOnPhoto({ points, size }: Stroke): boolean {
+  'worklet';
+  return points.some((point) => point.every((value) => value > -size && value < 1 + size));
+}
+
 export function startCropDrag(scene: EditorScene, point: Point): CropDrag {
   'worklet';
   const startWindow = getEditableCropWindow(scene);

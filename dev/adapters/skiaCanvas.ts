@@ -1,17 +1,11 @@
 import type { SkPicture } from '@shopify/react-native-skia';
+import type { ISkiaViewApiWeb } from '@shopify/react-native-skia/lib/typescript/src/specs/NativeSkiaModule.web';
 
-/** Skia's web canvas labels its sRGB pixels as Display P3, which shows them oversaturated. */
-function keepCanvasInSrgb(): void {
-  Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', {
-    set: () => undefined,
-  });
-}
+// Skia's web canvas never releases its pictures, views or GPU contexts; the native one does. The
+// app shows one canvas at a time, so only the latest of each is in use.
 
-/**
- * Skia's web canvas records a picture for each frame and never disposes it, and a picture keeps
- * its images alive. The app shows one canvas at a time, so only the latest picture is in use.
- */
-function disposeReplacedPictures(): void {
+/** Each frame records a picture, and a picture keeps its images alive. */
+function releaseReplacedPictures(): void {
   const setProperty = SkiaViewApi.setJsiProperty.bind(SkiaViewApi);
   let latestPicture: SkPicture | undefined;
   SkiaViewApi.setJsiProperty = (nativeId, name, value) => {
@@ -23,8 +17,42 @@ function disposeReplacedPictures(): void {
   };
 }
 
-/** Makes Skia's `Canvas` treat colour and memory in the browser as it does on a phone. */
+function releaseReplacedViews(): void {
+  const viewApi = SkiaViewApi as ISkiaViewApiWeb;
+  const registerView = viewApi.registerView.bind(viewApi);
+  viewApi.registerView = (nativeId, view) => {
+    viewApi.views = {};
+    registerView(nativeId, view);
+    viewApi.deferedPictures = {};
+  };
+}
+
+function releaseReplacedGpuContexts(): void {
+  const createContext = CanvasKit.MakeWebGLContext.bind(CanvasKit);
+  let releaseLatestContext: (() => void) | undefined;
+  CanvasKit.MakeWebGLContext = (handle) => {
+    releaseLatestContext?.();
+    const context = createContext(handle);
+    releaseLatestContext = () => {
+      context?.releaseResourcesAndAbandonContext();
+      context?.delete();
+      CanvasKit.deleteContext(handle);
+    };
+    return context;
+  };
+}
+
+/** The web canvas also labels its sRGB pixels as Display P3, which shows them oversaturated. */
+function keepCanvasInSrgb(): void {
+  Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', {
+    set: () => undefined,
+  });
+}
+
+/** Makes Skia's `Canvas` treat memory and colour in the browser as it does on a phone. */
 export function adaptSkiaCanvas(): void {
+  releaseReplacedPictures();
+  releaseReplacedViews();
+  releaseReplacedGpuContexts();
   keepCanvasInSrgb();
-  disposeReplacedPictures();
 }

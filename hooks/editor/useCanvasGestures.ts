@@ -6,6 +6,7 @@ import {
   type CropDrag,
   extendStrokeDrag,
   getDraggedCrop,
+  isStrokeOnPhoto,
   startCropDrag,
   startStrokeDrag,
 } from '../../imaging/editorDrag';
@@ -73,7 +74,8 @@ export function useCanvasGestures(
     .onFinalize(({ state }) => {
       'worklet';
       const stroke = strokeDrag.get()?.stroke;
-      if (stroke && state !== State.CANCELLED) {
+      // A tap ends in the FAILED state, and only an interruption by the system in CANCELLED.
+      if (stroke && isStrokeOnPhoto(stroke) && state !== State.CANCELLED) {
         pendingStrokes.set([...pendingStrokes.get(), stroke]);
         scheduleOnRN(commitStroke, stroke);
       }

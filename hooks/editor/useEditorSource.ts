@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { useServices } from '../../contexts/AppContext';
+import { decodeImage } from '../../imaging/images';
 import { WORKING_COPY_LEVELS } from '../../services/import/workingCopy';
 import { loadRecipe, loadWorkingImage } from '../../services/photos/loadPhoto';
 import { enqueueWork } from '../../services/workQueue';
@@ -36,6 +37,10 @@ export function useEditorSource(itemId: string, photo: Photo) {
   const loadSource = useEffectEvent(async (): Promise<LoadState> => {
     try {
       const savedRecipe = await loadRecipe(services, itemId, photo);
+      if (savedRecipe.maskPng) {
+        // A damaged mask must fail here, where the screen can offer to discard the edit.
+        decodeImage(services.skia, savedRecipe.maskPng).dispose();
+      }
       const image = await loadWorkingImage(services, itemId, photo, WORKING_COPY_LEVELS.medium);
       return { status: 'loaded', source: { image, savedRecipe } };
     } catch (error) {

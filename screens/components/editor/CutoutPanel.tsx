@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Slider } from '../../../components/Slider';
@@ -35,6 +36,7 @@ export const CutoutPanel = ({ editor, brush }: CutoutPanelProps) => {
           icon="auto-fix"
           label={t('editor.cutout.auto')}
           onPress={() => editor.runAutoCutout(() => brush.setMode(null))}
+          style={styles.autoButton}
         />
         {BRUSHES.map(({ mode, icon }) => (
           <ToolButton
@@ -61,3 +63,7 @@ export const CutoutPanel = ({ editor, brush }: CutoutPanelProps) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  autoButton: { flexShrink: 1 },
+});
