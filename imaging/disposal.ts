@@ -5,12 +5,12 @@ interface SkiaObject {
 /** Registers `object` for disposal when the enclosing scope ends, and returns it. */
 export type Track = <Tracked extends SkiaObject>(object: Tracked) => Tracked;
 
-export interface DisposalScope extends SkiaObject {
+interface DisposalScope extends SkiaObject {
   track: Track;
 }
 
-/** For objects that outlive one call. `dispose` releases them in reverse order of tracking. */
-export function createDisposalScope(): DisposalScope {
+/** `dispose` releases the objects in reverse order of tracking. */
+function createDisposalScope(): DisposalScope {
   'worklet';
   const objects: SkiaObject[] = [];
   return {

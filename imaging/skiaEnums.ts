@@ -3,16 +3,15 @@ import type * as Skia from '@shopify/react-native-skia';
 // The library's root module needs React Native, so code that also runs in Node cannot import its
 // enums as values. Each annotation makes the compiler check the numbers against the library.
 
-export const AlphaType: Pick<typeof Skia.AlphaType, 'Opaque' | 'Premul' | 'Unpremul'> = {
-  Opaque: 1,
+export const AlphaType: Pick<typeof Skia.AlphaType, 'Premul' | 'Unpremul'> = {
   Premul: 2,
   Unpremul: 3,
 };
 
 export const BlendMode: Pick<
   typeof Skia.BlendMode,
-  'Clear' | 'Src' | 'SrcOver' | 'DstOver' | 'SrcIn' | 'DstIn' | 'DstOut' | 'SrcATop'
-> = { Clear: 0, Src: 1, SrcOver: 3, DstOver: 4, SrcIn: 5, DstIn: 6, DstOut: 8, SrcATop: 9 };
+  'Src' | 'SrcOver' | 'DstIn' | 'DstOut' | 'SrcATop'
+> = { Src: 1, SrcOver: 3, DstIn: 6, DstOut: 8, SrcATop: 9 };
 
 export const ClipOp: Pick<typeof Skia.ClipOp, 'Difference' | 'Intersect'> = {
   Difference: 0,
@@ -37,12 +36,12 @@ export const MipmapMode: Pick<typeof Skia.MipmapMode, 'None' | 'Nearest' | 'Line
   Linear: 2,
 };
 
-export const PaintStyle: Pick<typeof Skia.PaintStyle, 'Fill' | 'Stroke'> = { Fill: 0, Stroke: 1 };
+export const PaintStyle: Pick<typeof Skia.PaintStyle, 'Stroke'> = { Stroke: 1 };
 
 export const StrokeCap: Pick<typeof Skia.StrokeCap, 'Round'> = { Round: 1 };
 
 export const StrokeJoin: Pick<typeof Skia.StrokeJoin, 'Round'> = { Round: 1 };
 
-export const TileMode: Pick<typeof Skia.TileMode, 'Clamp' | 'Decal'> = { Clamp: 0, Decal: 3 };
+export const TileMode: Pick<typeof Skia.TileMode, 'Clamp'> = { Clamp: 0 };
 
 export const TextAlign: Pick<typeof Skia.TextAlign, 'Center'> = { Center: 2 };

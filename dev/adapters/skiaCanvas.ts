@@ -1,6 +1,8 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 import type { ISkiaViewApiWeb } from '@shopify/react-native-skia/lib/typescript/src/specs/NativeSkiaModule.web';
 
+declare const SkiaViewApi: ISkiaViewApiWeb;
+
 // Skia's web canvas never releases its pictures, views or GPU contexts; the native one does. The
 // app shows one canvas at a time, so only the latest of each is in use.
 
@@ -18,12 +20,11 @@ function releaseReplacedPictures(): void {
 }
 
 function releaseReplacedViews(): void {
-  const viewApi = SkiaViewApi as ISkiaViewApiWeb;
-  const registerView = viewApi.registerView.bind(viewApi);
-  viewApi.registerView = (nativeId, view) => {
-    viewApi.views = {};
+  const registerView = SkiaViewApi.registerView.bind(SkiaViewApi);
+  SkiaViewApi.registerView = (nativeId, view) => {
+    SkiaViewApi.views = {};
     registerView(nativeId, view);
-    viewApi.deferedPictures = {};
+    SkiaViewApi.deferedPictures = {};
   };
 }
 

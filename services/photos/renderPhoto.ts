@@ -26,7 +26,7 @@ export interface RenderOptions extends Size {
   fitMode: FitMode;
   /** Leaves out the backdrop of a photo that has a mask. Other photos stay opaque. */
   transparent: boolean;
-  /** Ignores the mask and the cutout's padding. Overrides `transparent`. */
+  /** Ignores a cutout's mask, backdrop and padding. Overrides `transparent`. */
   originalBackground: boolean;
   /** The part of the image that the photo is laid out in. Defaults to all of it. */
   frame?: Rect;
@@ -43,7 +43,9 @@ export async function renderPhoto(
   const { fitMode, transparent, originalBackground, frame = createRect(options) } = options;
   const recipe = await loadRecipe(services, itemId, photo);
   const isCutoutHidden = originalBackground && isCutoutVisible(recipe);
-  const { adjustments } = isCutoutHidden ? adjustRecipe(recipe, { padding: 0 }) : recipe;
+  const { adjustments } = isCutoutHidden
+    ? adjustRecipe(recipe, { background: { type: 'original' }, padding: 0 })
+    : recipe;
   const isMasked = !originalBackground && (transparent || isCutoutVisible(recipe));
   const mask = isMasked
     ? withDisposal((track) => track(createMaskCompositor(skia, photo)).renderMask(recipe))

@@ -40,7 +40,7 @@ export function comparePixels(actual: Pixels, expected: Pixels): { mean: number;
   return { mean: sum / actual.data.length, max };
 }
 
-/** The bounding box of the pixels that satisfy `predicate`. */
+/** The bounding box of the pixels that satisfy `predicate`. Its size is 0 when none does. */
 export function findPixelBounds(pixels: Pixels, predicate: (pixel: Rgba) => boolean): Rect {
   let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
   for (let y = 0; y < pixels.height; y++) {
@@ -51,5 +51,5 @@ export function findPixelBounds(pixels: Pixels, predicate: (pixel: Rgba) => bool
       }
     }
   }
-  return { x: left, y: top, width: right - left, height: bottom - top };
+  return { x: left, y: top, width: Math.max(0, right - left), height: Math.max(0, bottom - top) };
 }

@@ -137,12 +137,13 @@ describe('cutouts', () => {
     const isEdge = ([, , , alpha]: Rgba) => alpha > 32 && alpha < 255;
     const hasRim = (pixel: Rgba) => isEdge(pixel) && Math.abs(pixel[0] - RED![0]) > 6;
     expect(findPixelBounds(pixels, isEdge).width).toBeGreaterThan(100);
-    expect(findPixelBounds(pixels, hasRim).width).toBeLessThan(0);
+    expect(findPixelBounds(pixels, hasRim).width).toBe(0);
   });
 
   test('equal the unedited photo with originalBackground', async () => {
-    const pixels = await renderRecipe(CUTOUT, { originalBackground: true });
-    expect(comparePixels(pixels, await renderRecipe(DEFAULT_RECIPE)).max).toBe(0);
+    const recipe = adjustRecipe(CUTOUT, { background: { type: 'color', hex: '#FFC0CB' } });
+    const pixels = await renderRecipe(recipe, { width: 200, originalBackground: true });
+    expect(comparePixels(pixels, await renderRecipe(DEFAULT_RECIPE, { width: 200 })).max).toBe(0);
   });
 
   test('a photo without a mask stays opaque in a transparent export', async () => {
