@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -7,16 +6,16 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppErrorBoundary } from './components/AppErrorBoundary';
 import { DialogHost } from './components/DialogHost';
 import { ToastHost } from './components/ToastHost';
-import { type AppDependencies, AppProvider, useStores } from './contexts/AppContext';
+import { type AppDependencies, AppProvider } from './contexts/AppContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { useEntitlementSync } from './hooks/useEntitlementSync';
 import { useRatingPrompt } from './hooks/useRatingPrompt';
+import { useRecordSync } from './hooks/useRecordSync';
 import { i18n } from './locales/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 
 const AppContent = () => {
-  const { itemStore } = useStores();
-  useEffect(() => void itemStore.getState().load(), [itemStore]);
+  useRecordSync();
   useEntitlementSync();
   useRatingPrompt();
 

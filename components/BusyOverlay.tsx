@@ -4,6 +4,7 @@ import Animated, { css } from 'react-native-reanimated';
 
 import { SPACING, type Theme } from '../constants/theme';
 import { useThemedStyles } from '../contexts/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBlockingActivity } from '../hooks/useBlockingActivity';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -27,13 +28,14 @@ export const BusyOverlay = ({ title, subtitle, progress, onCancel }: BusyOverlay
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   useBlockingActivity(true);
+  useAnnouncement(title);
 
   return (
     <View accessibilityViewIsModal style={styles.veil}>
       <Animated.View style={animatedStyles.entrance}>
         <Card style={styles.card}>
           <Spinner aria-hidden size="large" />
-          <AppText aria-live="polite" variant="section" isCentered>
+          <AppText variant="section" isCentered>
             {title}
           </AppText>
           {subtitle !== undefined && (

@@ -21,6 +21,7 @@ export const DialogHost = () => {
   return (
     <ModalLayer
       isVisible
+      isTopmost
       label={dialog.title}
       onRequestClose={() => closeDialog(false)}
       style={styles.layer}

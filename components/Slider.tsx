@@ -105,7 +105,8 @@ export const Slider = ({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS maps no accessibility trait to role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         // The native accessibility range takes integers only, so it is given in steps.
         aria-valuemin={Math.round(minimum / step)}

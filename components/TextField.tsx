@@ -11,6 +11,7 @@ import {
 import { MIN_TOUCH_TARGET, RADIUS, SPACING, type Theme } from '../constants/theme';
 import { useTheme, useThemedStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -76,11 +77,7 @@ export const TextField = ({
         />
         {trailing}
       </View>
-      {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="error">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
       {hint !== undefined && (
         <AppText variant="caption" color="textSecondary">
           {hint}

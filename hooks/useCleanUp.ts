@@ -27,6 +27,9 @@ export function useCleanUp(item: Item): CleanUp {
 
   async function startCleanUp(): Promise<void> {
     await cleanUpStore.getState().cleanUpItem(item, settings.cleanUp);
+    if (!itemStore.getState().items.has(item.id)) {
+      return;
+    }
     const results = cleanUpStore.getState().jobsByItemId[item.id]?.results ?? [];
     const failureCount = results.filter((result) => result.error !== undefined).length;
     playHaptic(failureCount > 0 ? 'error' : 'success');

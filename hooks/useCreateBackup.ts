@@ -15,9 +15,10 @@ export function useCreateBackup() {
   const { t } = useTranslation();
   const services = useServices();
   const { createBackup, updateHistory } = useStores().backupStore.getState();
-  const { showAlert, showToast } = useFeedback();
+  const { confirm, showAlert, showToast } = useFeedback();
   const { activeTask, runTask } = useTask(t('backup.create.failed'));
 
+  /** Returns the time that the backup's content dates from. */
   async function deliverBackup(deliverZip: DeliverZip, options: TaskOptions) {
     const startedAt = new Date();
     const fileName = t('backup.create.fileName', { date: format(startedAt, 'yyyy-MM-dd-HHmm') });
@@ -25,19 +26,36 @@ export function useCreateBackup() {
     await deliverZip(fileName, async (path) => {
       missingFileCount = (await createBackup(path, options)).missingFiles.length;
     });
-    await updateHistory({ lastBackupAt: startedAt.toISOString() });
     if (missingFileCount > 0) {
       void showAlert({
         title: t('backup.create.missingTitle'),
         message: t('backup.create.missing', { count: missingFileCount }),
       });
     }
+    return startedAt.toISOString();
+  }
+
+  /** The system does not tell a shared file from a dismissed share sheet. */
+  async function recordBackupIfConfirmed(lastBackupAt: string) {
+    const isSaved = await confirm({
+      title: t('backup.create.confirmTitle'),
+      message: t('backup.create.confirmMessage'),
+      confirmLabel: t('backup.create.confirmSaved'),
+      cancelLabel: t('backup.create.confirmNotSaved'),
+    });
+    if (isSaved) {
+      await updateHistory({ lastBackupAt });
+    }
   }
 
   const shareBackup = () =>
-    runTask(t('backup.create.busy'), (options) =>
-      deliverBackup((fileName, writeZip) => shareNewZip(services, fileName, writeZip), options),
-    );
+    runTask(t('backup.create.busy'), async (options) => {
+      const lastBackupAt = await deliverBackup(
+        (fileName, writeZip) => shareNewZip(services, fileName, writeZip),
+        options,
+      );
+      void recordBackupIfConfirmed(lastBackupAt);
+    });
 
   const saveBackupToDirectory = () =>
     runTask(t('backup.create.busy'), async (options) => {
@@ -45,10 +63,11 @@ export function useCreateBackup() {
       if (!outputDirectory) {
         return;
       }
-      await deliverBackup(
+      const lastBackupAt = await deliverBackup(
         (fileName, writeZip) => saveNewZip(services, fileName, outputDirectory, writeZip),
         options,
       );
+      await updateHistory({ lastBackupAt });
       playHaptic('success');
       showToast(t('backup.create.saved'));
     });

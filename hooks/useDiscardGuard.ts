@@ -22,8 +22,10 @@ export function useDiscardGuard(
   const isLeavingRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    // Only the app resets the stack, after it has finished its work.
     const canLeave =
       isLeavingRef.current ||
+      data.action.type === 'RESET' ||
       (await confirm({
         title: t('common.discard.title'),
         message: t('common.discard.message'),

@@ -22,7 +22,7 @@ export interface Rail {
 }
 
 export function useRail(): Rail {
-  const { items, loadStatus, load } = useFocusedItemState();
+  const { items, loadStatus, reloadItems } = useFocusedItemState();
   const [tab, setTab] = useState<ItemStatus>('active');
   const [query, setQuery] = useState('');
 
@@ -43,6 +43,6 @@ export function useRail(): Rail {
     totalCount: items.size,
     setTab,
     setQuery,
-    reloadItems: load,
+    reloadItems,
   };
 }

@@ -103,7 +103,15 @@ export function createNativeFileStore(): FileStore {
         createParentDirectory(target);
         // The camera and the pickers return file:// for the app's own temporary copies, and
         // content:// for a document that belongs to another app.
-        await (sourceUri.startsWith('file:') ? source.move(target) : source.copy(target));
+        if (sourceUri.startsWith('file:')) {
+          await source.move(target);
+          return;
+        }
+        await source.copy(target);
+        // `copy` writes 0 bytes when Android's provider streams the document through a pipe.
+        if (target.size === 0) {
+          await fileStore.writeBytes(targetPath, await source.bytes());
+        }
       }),
 
     getUri: async (path) => resolveUri(path),

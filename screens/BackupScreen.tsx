@@ -6,6 +6,7 @@ import { ButtonRow } from '../components/ButtonRow';
 import { Screen } from '../components/Screen';
 import { useCreateBackup } from '../hooks/useCreateBackup';
 import { useRestore } from '../hooks/useRestore';
+import { useTaskGuard } from '../hooks/useTaskGuard';
 import { BackupOptions } from './components/backup/BackupOptions';
 import { RestorePreview } from './components/backup/RestorePreview';
 
@@ -14,6 +15,7 @@ export const BackupScreen = () => {
   const backup = useCreateBackup();
   const restore = useRestore();
   const activeTask = backup.activeTask ?? restore.activeTask;
+  useTaskGuard(activeTask !== null);
 
   return (
     <Screen

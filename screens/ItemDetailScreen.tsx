@@ -13,6 +13,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../constants/theme';
 import { useItem } from '../hooks/useItem';
 import { usePhotoImport } from '../hooks/usePhotoImport';
 import { useTask } from '../hooks/useTask';
+import { useTaskGuard } from '../hooks/useTaskGuard';
 import type { ScreenProps } from '../navigation/types';
 import { ExportTab } from './components/export/ExportTab';
 import { FactsTab } from './components/facts/FactsTab';
@@ -28,6 +29,7 @@ export const ItemDetailScreen = ({ route }: ScreenProps<'ItemDetail'>) => {
   const item = useItem(route.params.itemId);
   const photoImport = usePhotoImport(route.params.itemId);
   const exportTask = useTask(t('export.failed'));
+  useTaskGuard(exportTask.activeTask !== null);
   const [tab, setTab] = useState<(typeof TABS)[number]>('shots');
 
   if (!item) {

@@ -74,7 +74,7 @@ export function createBackupStore(
   async function commitAndReload(request: RestoreRequest, options?: TaskOptions) {
     const plan = previewRestore(request);
     await commitRestore(storage, request.backup, plan, options);
-    await itemStore.getState().load();
+    await itemStore.getState().reloadItems();
     if (itemStore.getState().loadStatus === 'failed') {
       throw new AppError('restoreUnfinished');
     }

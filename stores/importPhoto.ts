@@ -5,12 +5,13 @@ import { discardPaths } from '../services/temporaryFiles';
 import { enqueueWork } from '../services/workQueue';
 import type { Item, Photo } from '../types/item';
 import { addPhoto, removePhoto } from '../utils/itemPhotos';
+import { throwIfCancelled } from '../utils/scheduling';
 import type { ItemStore } from './itemStore';
 
 interface ImportPhotoRequest extends ImportRequest {
   /** A photo to remove in the same commit, so that a failed retake keeps it. */
   replacedPhotoId?: string;
-  /** Cancels the import while it waits in the queue. */
+  /** Cancels the import at any time before its commit. */
   signal?: AbortSignal;
 }
 
@@ -25,9 +26,13 @@ export function importPhoto(
     const updateItem = (item: Item) =>
       addPhoto(replacedPhotoId ? removePhoto(item, replacedPhotoId) : item, photo);
     try {
+      throwIfCancelled(signal);
       await itemStore.getState().commitItemChange(request.itemId, updateItem, stagedFiles);
     } catch (error) {
-      await discardPaths(services.fileStore, [getDerivedPhotoDirectory(request.itemId, photo.id)]);
+      await discardPaths(services.fileStore, [
+        ...stagedFiles.map((file) => file.stagingPath),
+        getDerivedPhotoDirectory(request.itemId, photo.id),
+      ]);
       throw error;
     }
     return photo;

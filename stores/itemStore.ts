@@ -18,6 +18,7 @@ import { discardPaths } from '../services/temporaryFiles';
 import { AppError } from '../types/errors';
 import type { Item } from '../types/item';
 import { ignoreError } from '../utils/ignoreError';
+import { getSubstituteId } from '../utils/restorePlan';
 import { yieldToEventLoop } from '../utils/scheduling';
 import type { PreferencesStore } from './preferencesStore';
 import type { SaveStore } from './saveStore';
@@ -28,7 +29,7 @@ const FIRST_PAGE_SIZE = 12;
 /** Must be pure: a commit applies it again if the item changes while it is being written. */
 type ItemUpdate = (item: Item) => Item;
 
-/** The ids of the items whose records `load` could not read from their keys. */
+/** The ids of the items whose records `loadItems` could not read from their keys. */
 export type LoadReport = Record<'recovered' | 'unreadable' | 'newer', string[]>;
 
 export interface ItemState {
@@ -36,8 +37,13 @@ export interface ItemState {
   /** While 'partial', `items` holds only the newest items. */
   loadStatus: 'loading' | 'partial' | 'complete' | 'failed';
   loadReport: LoadReport;
-  /** Loads the preferences and the items. Never rejects: see `loadStatus`. */
-  load(): Promise<void>;
+  /**
+   * Loads the preferences and the items, once: Android remounts the app on the same stores when it
+   * recreates the activity. Never rejects: see `loadStatus`.
+   */
+  loadItems(): Promise<void>;
+  /** Reads everything again, after a failed load or a restore. Never rejects. */
+  reloadItems(): Promise<void>;
   /** Resolves once `loadStatus` is 'complete'. */
   waitUntilLoaded(): Promise<void>;
   addItem(item: Item): Promise<void>;
@@ -63,10 +69,12 @@ function getItemEntries(results: ItemResult[]): [string, Item][] {
 function createLoadReport(results: ItemResult[]): LoadReport {
   const getIds = (...statuses: RecordStatus[]) =>
     results.filter(({ status }) => statuses.includes(status)).map(({ itemId }) => itemId);
+  const isRestored = (itemId: string) =>
+    results.some((result) => result.value && result.itemId === getSubstituteId(itemId));
   return {
     recovered: getIds('recovered'),
     // An absent record was listed because its directory still holds photos.
-    unreadable: getIds('unreadable', 'absent'),
+    unreadable: getIds('unreadable', 'absent').filter((itemId) => !isRestored(itemId)),
     newer: getIds('newer'),
   };
 }
@@ -82,6 +90,7 @@ export function createItemStore(
   const runLoad = pLimit(1);
   /** Keeps a load in progress from bringing a deleted item back. */
   let deletedIds = new Set<string>();
+  let initialLoad: Promise<void> | undefined;
 
   return createStore<ItemState>((set, get, store) => {
     const getItem = (itemId: string) => get().items.get(itemId);
@@ -93,7 +102,7 @@ export function createItemStore(
 
     async function loadRecords() {
       deletedIds = new Set(await replayJournal(storage));
-      await preferencesStore.getState().load();
+      await preferencesStore.getState().loadPreferences();
       const keyedIds = await listKeyedItemIds(storage);
       const firstIds = keyedIds.slice(0, FIRST_PAGE_SIZE);
       const firstResults = (await readItems(storage, firstIds)).filter(isNotDeleted);
@@ -110,18 +119,28 @@ export function createItemStore(
       });
     }
 
+    function reloadItems() {
+      return runLoad(loadRecords).catch(() => set({ items: new Map(), loadStatus: 'failed' }));
+    }
+
+    async function runInitialLoad() {
+      const leftovers = await findLeftovers(fileStore).catch(ignoreError);
+      await reloadItems();
+      if (leftovers) {
+        await sweepLeftovers(fileStore, leftovers, getItem).catch(ignoreError);
+      }
+    }
+
     return {
       items: new Map(),
       loadStatus: 'loading',
       loadReport: createLoadReport([]),
 
-      async load() {
-        const isFirstLoad = get().loadStatus === 'loading';
-        const leftovers = isFirstLoad && (await findLeftovers(fileStore).catch(ignoreError));
-        await runLoad(loadRecords).catch(() => set({ items: new Map(), loadStatus: 'failed' }));
-        if (leftovers) {
-          await sweepLeftovers(fileStore, leftovers, getItem).catch(ignoreError);
-        }
+      reloadItems,
+
+      loadItems() {
+        initialLoad ??= runInitialLoad();
+        return initialLoad;
       },
 
       waitUntilLoaded() {
@@ -170,14 +189,17 @@ export function createItemStore(
           }
         }),
 
-      deleteItem: (itemId) =>
-        runExclusive(async () => {
+      async deleteItem(itemId) {
+        await runExclusive(async () => {
           await deleteRecord(storage, getItemLocation(itemId));
           deletedIds.add(itemId);
           const items = new Map(get().items);
           items.delete(itemId);
           set({ items });
-        }),
+        });
+        // The freed space may let a failed save succeed.
+        await saveStore.getState().flush();
+      },
     };
   });
 }

@@ -10,7 +10,7 @@ interface PreferencesState {
   /** What `load` found; undefined until it has run. */
   recordStatus: RecordStatus | undefined;
   /** Called by the item store's `load`, after the journal has been replayed. */
-  load(): Promise<void>;
+  loadPreferences(): Promise<void>;
   updatePreferences(update: (preferences: Preferences) => Preferences): void;
 }
 
@@ -25,7 +25,7 @@ export function createPreferencesStore(
     preferences: defaultPreferences,
     recordStatus: undefined,
 
-    async load() {
+    async loadPreferences() {
       const { status, value } = await readRecord(storage, PREFERENCES_LOCATION);
       set({ preferences: value ?? defaultPreferences, recordStatus: status });
     },

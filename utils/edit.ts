@@ -19,6 +19,11 @@ export function hasMask(edit: Edit | undefined): boolean {
   return edit?.maskUri !== undefined || edit?.strokesUri !== undefined;
 }
 
+/** `isCutoutVisible` for a stored edit. */
+export function hasVisibleCutout(edit: Edit | undefined): boolean {
+  return hasMask(edit) && edit?.background.type === 'color';
+}
+
 export function hasRecipeMask({ maskPng, strokes }: Recipe): boolean {
   return maskPng !== undefined || strokes.length > 0;
 }

@@ -1,7 +1,7 @@
 import type { Size } from '../types/geometry';
 import type { Item } from '../types/item';
 import type { ExportRatio, ExportSettings } from '../types/preferences';
-import { hasMask } from './edit';
+import { hasVisibleCutout } from './edit';
 import { getSelectedPhotos } from './selection';
 
 export const EXPORT_ASPECT_RATIOS: Record<ExportRatio, number> = {
@@ -22,5 +22,5 @@ export function allowsTransparency({
 }
 
 export function hasSelectedCutout(item: Item): boolean {
-  return getSelectedPhotos(item).some((photo) => hasMask(photo.edit));
+  return getSelectedPhotos(item).some((photo) => hasVisibleCutout(photo.edit));
 }

@@ -99,3 +99,15 @@ export function applyFractionKey(text: string, fraction: string): string {
   }
   return parsed.value < 1 ? fraction : `${Math.floor(parsed.value)}${fraction}`;
 }
+
+/** Parses rejected text again, because a length that is too large in inches can be valid in cm. */
+export function reparseRejectedText(
+  measurements: readonly Measurement[],
+  displayUnit: Unit,
+): Measurement[] {
+  return measurements.map((measurement) =>
+    measurement.text && measurement.value === undefined
+      ? applyTypedText(measurement, measurement.text, displayUnit)
+      : measurement,
+  );
+}

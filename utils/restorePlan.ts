@@ -48,7 +48,7 @@ export interface RestorePlan {
 }
 
 /** The same for every restore of a backup, so that merging twice adds the item once. */
-function getSubstituteId(itemId: string): string {
+export function getSubstituteId(itemId: string): string {
   return `${itemId.slice(0, 55)}-restored`;
 }
 

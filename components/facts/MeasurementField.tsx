@@ -11,6 +11,7 @@ import {
   isConverted,
 } from '../../utils/measurements';
 import { AppText } from '../AppText';
+import { FieldError } from '../FieldError';
 import { IconButton } from '../IconButton';
 import { TextField, type TextFieldProps } from '../TextField';
 import { FractionKeys } from './FractionKeys';
@@ -71,11 +72,7 @@ export const MeasurementField = ({
       {hasFractionKeys && (
         <FractionKeys onPress={(fraction) => setText(applyFractionKey(text, fraction))} />
       )}
-      {errorCode && (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="error">
-          {t(`facts.measurementErrors.${errorCode}`)}
-        </AppText>
-      )}
+      {errorCode && <FieldError message={t(`facts.measurementErrors.${errorCode}`)} />}
       {isConverted(measurement, unit) && (
         <AppText variant="caption" color="textSecondary" style={styles.conversion}>
           {t('facts.conversion', {

@@ -8,6 +8,7 @@ import {
   getMeasurementLabel,
   listMeasurements,
   removeMeasurement,
+  reparseRejectedText,
   upsertMeasurement,
 } from '../../utils/measurements';
 import { Card } from '../Card';
@@ -42,7 +43,9 @@ export const MeasurementsCard = ({ facts, focusChain, onChange }: MeasurementsCa
         label={t('facts.unit')}
         options={UNITS.map((value) => ({ value, label: t(`facts.unitNames.${value}`) }))}
         value={unit}
-        onChange={(value) => onChange({ unit: value })}
+        onChange={(value) =>
+          onChange({ unit: value, measurements: reparseRejectedText(facts.measurements, value) })
+        }
       />
       {measurements.map((measurement) => {
         const key = getMeasurementKey(measurement);

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { useServices } from '../../contexts/AppContext';
+import { useServices, useStores } from '../../contexts/AppContext';
 import { decodeImage } from '../../imaging/images';
 import { WORKING_COPY_LEVELS } from '../../services/import/workingCopy';
 import { loadRecipe, loadWorkingImage } from '../../services/photos/loadPhoto';
@@ -31,6 +31,7 @@ function releaseImage(image: SkImage): void {
 /** Loads the photo and its recipe once. A later change to `photo` does not restart the editor. */
 export function useEditorSource(itemId: string, photo: Photo) {
   const services = useServices();
+  const { cleanUpStore } = useStores();
   const [state, setState] = useState<LoadState>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
 
@@ -49,14 +50,18 @@ export function useEditorSource(itemId: string, photo: Photo) {
   });
 
   useEffect(() => {
-    const loading = enqueueWork(() => loadSource());
+    // A recipe loaded during Clean Up would lack its cutout, and saving it would remove the cutout.
+    const loading = cleanUpStore
+      .getState()
+      .waitUntilIdle(itemId)
+      .then(() => enqueueWork(() => loadSource()));
     void loading.then(setState);
     return () => {
       void loading.then(
         (result) => result.status === 'loaded' && releaseImage(result.source.image),
       );
     };
-  }, [attemptCount]);
+  }, [attemptCount, cleanUpStore, itemId]);
 
   function reload(): void {
     setState({ status: 'loading' });

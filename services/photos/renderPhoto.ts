@@ -24,7 +24,7 @@ const MAX_UPSCALE = 1.2;
 
 export interface RenderOptions extends Size {
   fitMode: FitMode;
-  /** Leaves out the backdrop of a photo that has a mask. Other photos stay opaque. */
+  /** Leaves out the backdrop of a cutout. Other photos stay opaque. */
   transparent: boolean;
   /** Ignores a cutout's mask, backdrop and padding. Overrides `transparent`. */
   originalBackground: boolean;
@@ -46,7 +46,7 @@ export async function renderPhoto(
   const { adjustments } = isCutoutHidden
     ? adjustRecipe(recipe, { background: { type: 'original' }, padding: 0 })
     : recipe;
-  const isMasked = !originalBackground && (transparent || isCutoutVisible(recipe));
+  const isMasked = !originalBackground && isCutoutVisible(recipe);
   const mask = isMasked
     ? withDisposal((track) => track(createMaskCompositor(skia, photo)).renderMask(recipe))
     : null;

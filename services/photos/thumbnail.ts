@@ -4,7 +4,7 @@ import { createRect, fitRect, scaleToLongEdge } from '../../imaging/rects';
 import { ImageFormat } from '../../imaging/skiaEnums';
 import type { Edit } from '../../types/edit';
 import type { Photo } from '../../types/item';
-import { hasMask } from '../../utils/edit';
+import { hasVisibleCutout } from '../../utils/edit';
 import {
   ensureWorkingCopy,
   getWorkingCopyPath,
@@ -35,7 +35,7 @@ function getThumbnailFraming(
   photo: Photo,
   edit: Edit,
 ): Pick<RenderOptions, 'width' | 'height' | 'frame'> {
-  if (hasMask(edit) && edit.background.type === 'color') {
+  if (hasVisibleCutout(edit)) {
     const square = { width: THUMBNAIL_LONG_EDGE, height: THUMBNAIL_LONG_EDGE };
     return { ...square, frame: fitRect(NARROWEST_TILE, createRect(square)) };
   }

@@ -9,6 +9,8 @@ export type RecordResult<Value> =
 
 export type RecordStatus = RecordResult<unknown>['status'];
 
+const UNREADABLE_RESULT = { status: 'unreadable' } as const;
+
 export async function readStoredRecord<Value>(
   { keyValueStore }: RecordStorage,
   { key, schema }: RecordLocation<Value>,
@@ -17,7 +19,7 @@ export async function readStoredRecord<Value>(
 }
 
 /**
- * Reads a record from its key, or from its file copy when the key is absent or damaged. Never
+ * Reads a record from its key, or from its file copy when the key is absent or unreadable. Never
  * rejects, so that one record cannot hide the others.
  */
 export async function readRecord<Value>(
@@ -25,7 +27,7 @@ export async function readRecord<Value>(
   location: RecordLocation<Value>,
 ): Promise<RecordResult<Value>> {
   try {
-    const record = await readStoredRecord(storage, location);
+    const record = await readStoredRecord(storage, location).catch(() => UNREADABLE_RESULT);
     if (record.status === 'readable' || record.status === 'newer') {
       return record;
     }
@@ -37,6 +39,6 @@ export async function readRecord<Value>(
     }
     return copy.status === 'absent' ? record : copy;
   } catch {
-    return { status: 'unreadable' };
+    return UNREADABLE_RESULT;
   }
 }

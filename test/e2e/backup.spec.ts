@@ -189,3 +189,14 @@ test('full storage stops a backup with an explanation', async ({ page }) => {
   await expect(page.getByRole('dialog')).toContainText('storage is full');
   expect(await getDevEvents(page, 'shareSheet')).toEqual([]);
 });
+
+test('a dismissed share sheet does not count as a backup', async ({ page }) => {
+  await openApp(page);
+  await seedItems(page, [{}]);
+  await openBackupScreen(page);
+
+  await getOptionCard(page, 'Create Backup').click();
+  await getButton(page, 'Not Yet').click();
+
+  await expect(page.getByText('Never', { exact: true })).toBeVisible();
+});

@@ -8,6 +8,7 @@ import {
   openTab,
   setDevSwitches,
 } from '../support/app';
+import { dragSlider, openEditor, saveEdit } from '../support/editor';
 import { expect, test } from './fixtures';
 
 async function getEdits(page: Page) {
@@ -53,4 +54,16 @@ test('a failed cutout is reported and changes nothing', async ({ page }) => {
 
   await expect(page.getByText("Cutout couldn't find the garment")).toBeVisible();
   expect(await getEdits(page)).toEqual([undefined]);
+});
+
+test('an edit made during Clean Up keeps the cutout', async ({ page }) => {
+  await openSeededItem(page, { photoCount: 1 });
+  await getButton(page, 'Clean Up').click();
+
+  await openEditor(page);
+  await openTab(page, 'Tone');
+  await dragSlider(page, 'Exposure', 0.8);
+  await saveEdit(page);
+
+  expect(await getEdits(page)).toMatchObject([{ maskUri: expect.any(String) }]);
 });

@@ -19,6 +19,9 @@ export async function downloadBackup(page: Page, option = 'Create Backup'): Prom
   await getOptionCard(page, option).click();
   const backup = await readDownloadedPack(await downloadPromise);
   await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  if (option === 'Create Backup') {
+    await getButton(page, 'I Saved It').click();
+  }
   return backup;
 }
 

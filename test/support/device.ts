@@ -39,7 +39,7 @@ export async function startApp<Storage extends RecordStorage>(
   storage: Storage,
 ): Promise<RunningApp<Storage>> {
   const stores = createRecordStores(storage, 'cm');
-  await stores.itemStore.getState().load();
+  await stores.itemStore.getState().loadItems();
   return { ...storage, ...stores };
 }
 

@@ -77,8 +77,7 @@ export async function createPackEnvironment(fileStore: FileStore, photoDecoder?:
     { fileStore, keyValueStore: createMemoryKeyValueStore() },
     'cm',
   );
-  await itemStore.getState().load();
-  await itemStore.getState().waitUntilLoaded();
+  await itemStore.getState().loadItems();
 
   const findItem = async (itemId: string) => itemStore.getState().items.get(itemId);
   const getItem = (itemId: string) => itemStore.getState().items.get(itemId)!;

@@ -218,8 +218,8 @@ test('two retries at once finish an interrupted restore', async () => {
   vi.spyOn(newPhone.keyValueStore, 'removeItem').mockRejectedValueOnce(new Error('EIO'));
   const restore = restoreFromBytes(newPhone, bytes);
   await expect(restore).rejects.toMatchObject({ code: 'restoreUnfinished' });
-  const { load } = newPhone.itemStore.getState();
-  await Promise.all([load(), load()]);
+  const { reloadItems } = newPhone.itemStore.getState();
+  await Promise.all([reloadItems(), reloadItems()]);
   expect(getAppState(newPhone)).toEqual(getAppState(app));
 });
 
@@ -227,7 +227,7 @@ test('a restore leaves an unreadable item untouched and adds its backed-up versi
   const { app, bytes } = await createBackedUpApp();
   app.keyValueStore.values.set('item.a', 'damaged');
   await app.fileStore.remove(getItemFilePath('a', 'record.json'));
-  await app.itemStore.getState().load();
+  await app.itemStore.getState().reloadItems();
   await restoreFromBytes(app, bytes, { mode: 'replace' });
   expect(app.keyValueStore.values.get('item.a')).toBe('damaged');
   expect(listItems(app).map((item) => item.id)).toEqual(['a-restored', 'b']);

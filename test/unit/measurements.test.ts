@@ -6,6 +6,7 @@ import {
   applyTypedText,
   formatMeasurement,
   getMeasurementInputText,
+  reparseRejectedText,
   upsertMeasurement,
 } from '../../utils/measurements';
 
@@ -35,6 +36,11 @@ describe('measurements', () => {
   it('keeps a custom measurement apart from a standard one with the same name', () => {
     const waist = applyTypedText(BLANK_WAIST, '28', 'in');
     expect(upsertMeasurement([waist], { ...waist, isCustom: true })).toHaveLength(2);
+  });
+
+  it('accepts text that was too large in inches after a switch to centimetres', () => {
+    const rejectedWaist = applyTypedText(BLANK_WAIST, '550', 'in');
+    expect(reparseRejectedText([rejectedWaist], 'cm')).toMatchObject([{ value: 550, unit: 'cm' }]);
   });
 
   it.each([

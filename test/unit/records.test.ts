@@ -123,7 +123,7 @@ describe('loading', () => {
       const itemReads = getItem.mock.calls.filter(([key]) => key.startsWith('item.'));
       snapshots.push({ loadStatus, hasNewest, size: items.size, readCount: itemReads.length });
     });
-    await itemStore.getState().load();
+    await itemStore.getState().loadItems();
     expect(snapshots).toEqual([
       { loadStatus: 'partial', hasNewest: true, size: 12, readCount: 12 },
       { loadStatus: 'complete', hasNewest: true, size: 40, readCount: 40 },
@@ -194,12 +194,25 @@ describe('loading', () => {
     expect(getAppState(await restartApp(app))).toEqual(expectedState);
   });
 
+  test('a second mount does not load again', async () => {
+    const { app } = await startAppWithItems();
+    const expectedItems = app.itemStore.getState().items;
+    await app.itemStore.getState().loadItems();
+    expect(app.itemStore.getState().items).toBe(expectedItems);
+  });
+
+  test('a key that cannot be read falls back to the file copy', async () => {
+    const device = createDevice((await startAppWithItems()).app);
+    vi.spyOn(device.keyValueStore, 'getItem').mockRejectedValue(new Error('EIO'));
+    expect(listItems(await startApp(device))).toHaveLength(2);
+  });
+
   test('a failed load can be retried', async () => {
     const device = await createDeviceWithItems(1);
     vi.spyOn(device.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('EIO'));
     const app = await startApp(device);
     expect(app.itemStore.getState().loadStatus).toBe('failed');
-    await app.itemStore.getState().load();
+    await app.itemStore.getState().reloadItems();
     expect(listItems(app)).toHaveLength(1);
   });
 });
@@ -221,4 +234,12 @@ describe('data from a newer version', () => {
     expect(await storedValue.read()).toBeUndefined();
     expect(keyValueStore.values.get('value.count')).toBe(NEWER_TEXT);
   });
+});
+
+test('deleting an item retries a failed save', async () => {
+  const { app } = await startAppWithItems();
+  vi.spyOn(app.keyValueStore, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  app.itemStore.getState().updateItem('a', (item) => ({ ...item, title: 'Wool coat' }));
+  await app.itemStore.getState().deleteItem('b');
+  expect(listItems(await restartApp(app))).toMatchObject([{ title: 'Wool coat' }]);
 });

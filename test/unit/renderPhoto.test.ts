@@ -150,6 +150,12 @@ describe('cutouts', () => {
     expect(await renderCorner({}, { width: 200, transparent: true })).toEqual(OPAQUE_WHITE);
   });
 
+  test('a cutout that is switched to Original stays opaque in a transparent export', async () => {
+    const recipe = adjustRecipe(CUTOUT, { background: { type: 'original' } });
+    const pixels = await renderRecipe(recipe, { transparent: true });
+    expect(findPixelBounds(pixels, ([, , , alpha]) => alpha < 255).width).toBe(0);
+  });
+
   test('a single Remove dot makes a hole in an otherwise kept photo', async () => {
     const pixels = await renderRecipe(addStroke(DEFAULT_RECIPE, CENTER_DOT), { transparent: true });
     const hole = findPixelBounds(pixels, ([, , , alpha]) => alpha < 128);

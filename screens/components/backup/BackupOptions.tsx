@@ -16,14 +16,14 @@ interface BackupOptionsProps {
 
 export const BackupOptions = ({ onShare, onSaveToDirectory, onRestore }: BackupOptionsProps) => {
   const { t } = useTranslation();
-  const { items, loadStatus, load } = useFocusedItemState();
+  const { items, loadStatus, reloadItems } = useFocusedItemState();
   const isDisabled = loadStatus !== 'complete';
 
   return (
     <ScreenScrollView>
       {loadStatus === 'failed' ? (
         <Notice kind="error" message={t('storage.loadFailed')}>
-          <Button label={t('common.tryAgain')} onPress={load} isCompact />
+          <Button label={t('common.tryAgain')} onPress={reloadItems} isCompact />
         </Notice>
       ) : (
         <BackupStatus items={items} />

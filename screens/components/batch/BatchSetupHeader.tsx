@@ -10,6 +10,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { MAX_BATCH_ITEMS, MIN_BATCH_ITEMS } from '../../../constants/batch';
 import { SPACING } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { BatchSelection } from '../../../hooks/useBatchSelection';
 import type { ExportSettings } from '../../../types/preferences';
 import { hasSelectedCutout } from '../../../utils/exportSettings';
@@ -34,6 +35,11 @@ export const BatchSetupHeader = ({
     longEdge: settings.longEdge,
   });
   const showsSelectAll = selection.canSelectMore || selectedCount === 0;
+  const countText =
+    selectedCount < MIN_BATCH_ITEMS
+      ? t('batch.selectRange', { min: MIN_BATCH_ITEMS, max: MAX_BATCH_ITEMS })
+      : t('batch.selectedCount', { count: selectedCount });
+  useAnnouncement(countText);
 
   return (
     <View style={styles.header}>
@@ -66,10 +72,8 @@ export const BatchSetupHeader = ({
         />
       )}
       <View style={styles.countRow}>
-        <AppText aria-live="polite" variant="label" color="textSecondary" style={styles.count}>
-          {selectedCount < MIN_BATCH_ITEMS
-            ? t('batch.selectRange', { min: MIN_BATCH_ITEMS, max: MAX_BATCH_ITEMS })
-            : t('batch.selectedCount', { count: selectedCount })}
+        <AppText variant="label" color="textSecondary" style={styles.count}>
+          {countText}
         </AppText>
         <Button
           variant="plain"

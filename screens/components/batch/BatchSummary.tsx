@@ -11,6 +11,7 @@ import {
   type Theme,
 } from '../../../constants/theme';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { BatchRun } from '../../../hooks/useBatchRun';
 
 /** The summary does not scroll, so large text must leave room for the list. */
@@ -46,21 +47,17 @@ export const BatchSummary = ({ run }: BatchSummaryProps) => {
         />
       </View>
     );
+  const heading = isRunning
+    ? t(`batch.running.${destination}`)
+    : t(`batch.finished.${destination}`, { count: doneCount });
+  useAnnouncement(heading);
 
   return (
     <View style={styles.bar}>
       <View style={styles.content}>
         <View style={styles.row}>
-          <SummaryText
-            role="heading"
-            aria-level={2}
-            aria-live="polite"
-            variant="section"
-            style={styles.rowText}
-          >
-            {isRunning
-              ? t(`batch.running.${destination}`)
-              : t(`batch.finished.${destination}`, { count: doneCount })}
+          <SummaryText role="heading" aria-level={2} variant="section" style={styles.rowText}>
+            {heading}
           </SummaryText>
           <SummaryText variant="label" color="textSecondary">
             {t('batch.percentage', { percentage: Math.floor(run.progress * 100) })}

@@ -14,6 +14,7 @@ import {
   type Theme,
 } from '../../../constants/theme';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 
 interface CameraLayoutProps {
@@ -34,6 +35,7 @@ export const CameraLayout = ({
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const navigation = useRootNavigation();
+  useAnnouncement(title);
 
   return (
     <SafeAreaView style={styles.layout}>
@@ -44,7 +46,7 @@ export const CameraLayout = ({
           label={t('common.close')}
           onPress={() => navigation.goBack()}
         />
-        <View aria-live="polite" style={styles.titles}>
+        <View style={styles.titles}>
           <AppText
             role="heading"
             variant="section"

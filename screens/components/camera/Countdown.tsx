@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { SPACING, type Theme } from '../../../constants/theme';
 import { useThemedStyles } from '../../../contexts/ThemeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 const DISC_SIZE = 120;
 
@@ -16,13 +17,13 @@ interface CountdownProps {
 export const Countdown = ({ remainingSeconds, onCancel }: CountdownProps) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  useAnnouncement(String(remainingSeconds));
   return (
     <View style={styles.countdown}>
       <View style={styles.disc}>
         <AppText
           role="timer"
-          aria-live="assertive"
-          variant="pageTitle"
+          variant="title"
           color="onPhoto"
           allowFontScaling={false}
           style={styles.number}

@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: SPACING.xs,
   },
-  modes: { flexDirection: 'row', flexGrow: 1 },
+  // Without a height, Yoga measures this row at full width and reserves a second, empty row.
+  modes: { flexDirection: 'row', flexGrow: 1, height: 52 },
   history: { flexDirection: 'row', alignItems: 'center' },
 });

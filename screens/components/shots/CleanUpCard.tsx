@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SPACING } from '../../../constants/theme';
@@ -18,6 +19,15 @@ interface CleanUpCardProps {
 export const CleanUpCard = ({ item }: CleanUpCardProps) => {
   const { t } = useTranslation();
   const { candidateCount, job, startCleanUp, revertResult, dismissResults } = useCleanUp(item);
+  const startButton = (
+    <Button
+      variant="secondary"
+      isCompact
+      icon="auto-fix"
+      label={t('cleanUp.title')}
+      onPress={startCleanUp}
+    />
+  );
 
   if (!job) {
     return candidateCount === 0 ? null : (
@@ -25,13 +35,7 @@ export const CleanUpCard = ({ item }: CleanUpCardProps) => {
         <AppText variant="secondary" style={styles.offerText}>
           {t('cleanUp.offer', { count: candidateCount })}
         </AppText>
-        <Button
-          variant="secondary"
-          isCompact
-          icon="auto-fix"
-          label={t('cleanUp.title')}
-          onPress={startCleanUp}
-        />
+        {startButton}
       </Card>
     );
   }
@@ -59,7 +63,10 @@ export const CleanUpCard = ({ item }: CleanUpCardProps) => {
           </AppText>
         </>
       ) : (
-        <Button variant="secondary" isCompact label={t('common.done')} onPress={dismissResults} />
+        <ButtonRow>
+          {candidateCount > 0 && startButton}
+          <Button variant="secondary" isCompact label={t('common.done')} onPress={dismissResults} />
+        </ButtonRow>
       )}
     </Card>
   );

@@ -43,6 +43,7 @@ export const CleanUpResultRow = ({ item, result, onRevert }: CleanUpResultRowPro
             <PhotoThumbnail
               itemId={item.id}
               photo={version.photo}
+              contentFit="contain"
               style={StyleSheet.absoluteFill}
             />
             <Badge label={version.label} color="textSecondary" />
