@@ -68,21 +68,30 @@ uniform shader backdropColor;
 uniform shader separability;
 uniform shader smoothedMask;
 
-const float COLOR_WEIGHT = 0.74;
-const float FEATHER = 0.13;
-// Where colour cannot locate the edge, it moves inwards by about a third of a cell.
-const float INSET = 0.15;
+const float COLOR_WEIGHT = 0.6;
+const float FEATHER = 0.14;
+// Inward bias of the score: x where colour cannot locate the edge, and y where it can.
+const float2 INSET = float2(0.26, 0.06);
+// Shadow changes the backdrop's brightness but not its hue, so brightness counts for less.
+const float BRIGHTNESS_DISCOUNT = 0.9;
+const float ANTIALIAS_RADIUS = 0.4;
 
 float4 main(float2 position) {
   float3 backdrop = backdropColor.eval(position).rgb;
-  float3 axis = garmentColor.eval(position).rgb - backdrop;
-  float3 color = photo.eval(position).rgb;
-  float garmentFraction = dot(color - backdrop, axis) / max(dot(axis, axis), 0.0001);
+  float3 difference = garmentColor.eval(position).rgb - backdrop;
+  float3 brightnessAxis = normalize(backdrop + 0.01);
+  float3 axis = difference - BRIGHTNESS_DISCOUNT * dot(difference, brightnessAxis) * brightnessAxis;
+  float3 color = (
+    photo.eval(position + ANTIALIAS_RADIUS * float2(0.97, 0.26)).rgb +
+    photo.eval(position + ANTIALIAS_RADIUS * float2(-0.71, 0.71)).rgb +
+    photo.eval(position + ANTIALIAS_RADIUS * float2(-0.26, -0.97)).rgb
+  ) / 3;
+  float garmentFraction = dot(color - backdrop, axis) / max(dot(difference, axis), 0.0001);
   // The ramp is centred above 0.5, so that mixed pixels leave no rim of the old backdrop.
-  float colorScore = smoothstep(0.25, 1.0, garmentFraction) - 0.5;
+  float colorScore = smoothstep(0.3, 1.0, garmentFraction) - 0.5;
   float confidence = separability.eval(position).a;
   float maskScore = smoothedMask.eval(position).a - 0.5;
-  float score = maskScore + mix(-INSET, COLOR_WEIGHT * colorScore, confidence);
+  float score = maskScore + mix(-INSET.x, COLOR_WEIGHT * colorScore - INSET.y, confidence);
   return float4(smoothstep(-FEATHER, FEATHER, score));
 }
 `;

@@ -25,9 +25,9 @@ from network import (
 )
 from textures import TextureLibrary
 
-CROP_SIZE = 64
-CROPS_PER_PHOTO = 12
-BATCH_SIZE = 24
+CROP_SIZE = 40
+CROPS_PER_PHOTO = 40
+BATCH_SIZE = 48
 PEAK_LEARNING_RATE = 8e-3
 
 
@@ -49,10 +49,18 @@ def extract_crops(network: CoarseNetwork, sample: Sample) -> list[Tensor]:
 
 
 def compute_crop_loss(refiner: EdgeRefiner, crops: list[Tensor]) -> Tensor:
+    """Squared error, which unlike cross-entropy is not dominated by gross coarse errors."""
     batch = torch.stack(crops).float().contiguous(memory_format=torch.channels_last)
     images, logits, target, weight = batch.split([3, 1, 1, 1], dim=1)
-    return functional.binary_cross_entropy_with_logits(
-        refiner(images, logits), target.contiguous(), weight.contiguous()
+    return ((refiner(images, logits).sigmoid() - target).square() * weight).mean()
+
+
+def displace_logits(crop: Tensor) -> Tensor:
+    """Shift the coarse logits by up to a pixel, so that the refiner must read the photo."""
+    top, left = random.randrange(3), random.randrange(3)
+    padded = functional.pad(crop[3:4], (1, 1, 1, 1), mode="replicate")
+    return torch.cat(
+        [crop[:3], padded[:, top : top + CROP_SIZE, left : left + CROP_SIZE], crop[4:]]
     )
 
 
@@ -68,8 +76,8 @@ def fit_refiner(refiner: EdgeRefiner, crops: list[Tensor], duration_seconds: flo
     while (progress := (time.monotonic() - start_time) / duration_seconds) < 1:
         optimizer.param_groups[0]["lr"] = PEAK_LEARNING_RATE * min(progress * 30, 1 - progress)
         optimizer.zero_grad()
-        compute_crop_loss(refiner, random.sample(crops, BATCH_SIZE)).backward()
-        torch.nn.utils.clip_grad_norm_(refiner.parameters(), 0.5, foreach=True)
+        batch = [displace_logits(crop) for crop in random.sample(crops, BATCH_SIZE)]
+        compute_crop_loss(refiner, batch).backward()
         optimizer.step()
 
 
@@ -106,10 +114,10 @@ def main() -> None:
     refiner = EdgeRefiner()
     refiner.to(memory_format=torch.channels_last)
     print(
-        f"Outline loss before: {compute_validation_loss(refiner, validation_crops):.4f}", flush=True
+        f"Outline loss before: {compute_validation_loss(refiner, validation_crops):.5f}", flush=True
     )
     fit_refiner(refiner, crops, 60 * arguments.minutes)
-    print(f"Outline loss after: {compute_validation_loss(refiner, validation_crops):.4f}")
+    print(f"Outline loss after: {compute_validation_loss(refiner, validation_crops):.5f}")
     torch.save(refiner.state_dict(), arguments.output)
 
 

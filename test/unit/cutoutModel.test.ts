@@ -17,7 +17,6 @@ const ALLOWED_OPERATORS = {
   CONCATENATION: { code: 2, version: 1 },
   CONV_2D: { code: 3, version: 1 },
   DEPTHWISE_CONV_2D: { code: 4, version: 1 },
-  DEQUANTIZE: { code: 6, version: 1 },
   LOGISTIC: { code: 14, version: 1 },
   MUL: { code: 18, version: 1 },
   RESHAPE: { code: 22, version: 1 },
