@@ -13,9 +13,8 @@ import { type Track, withAsyncDisposal } from './disposal';
 import { renderImage } from './images';
 import {
   GUIDED_EDGE_SHADER,
-  LOCAL_STATISTICS_SHADER,
+  LOCAL_COLOR_SHADER,
   SMOOTHED_MASK_SHADER,
-  STATISTIC,
 } from './maskRefinementShaders';
 import {
   findOutlineRuns,
@@ -30,7 +29,9 @@ import { AlphaType, BlendMode, ColorType, FilterMode, MipmapMode, TileMode } fro
 
 /** The shaders run only within this many cells of the outline, a few percent of the frame. */
 const EDGE_RADIUS = 2;
-const CELLS_PER_STATISTICS_PIXEL = 2;
+const CELLS_PER_COLOR_PIXEL = 2;
+const GARMENT_SIDE = 1;
+const BACKDROP_SIDE = 0;
 
 export interface RefinementInput {
   photo: SkImage;
@@ -131,22 +132,21 @@ async function createEdgeShader(
   const { selection } = input;
   const photo = createCellShader(context, input.photo, selection, 'Linear');
   const smallPhoto = createCellShader(context, input.smallPhoto, selection, 'Nearest');
-  const mask = createCellShader(context, createMaskImage(context, input), selection, 'Nearest');
+  const maskImage = createMaskImage(context, input);
+  const nearestMask = createCellShader(context, maskImage, selection, 'Nearest');
+  const linearMask = createCellShader(context, maskImage, selection, 'Linear');
 
-  const statisticsEffect = compileShader(context, LOCAL_STATISTICS_SHADER);
-  const statistics: SkShader[] = [];
-  for (const statistic of [
-    STATISTIC.garmentColor,
-    STATISTIC.backdropColor,
-    STATISTIC.separability,
-  ]) {
-    const shader = statisticsEffect.makeShaderWithChildren([statistic], [smallPhoto, mask]);
-    statistics.push(rasterizeAlongOutline(context, selection, shader, CELLS_PER_STATISTICS_PIXEL));
+  const colorEffect = compileShader(context, LOCAL_COLOR_SHADER);
+  const localColors: SkShader[] = [];
+  for (const side of [GARMENT_SIDE, BACKDROP_SIDE]) {
+    const shader = colorEffect.makeShaderWithChildren([side], [smallPhoto, nearestMask]);
+    localColors.push(rasterizeAlongOutline(context, selection, shader, CELLS_PER_COLOR_PIXEL));
     await yieldToEventLoop();
   }
 
-  const blur = compileShader(context, SMOOTHED_MASK_SHADER).makeShaderWithChildren([], [mask]);
-  const children = [photo, ...statistics, rasterizeAlongOutline(context, selection, blur, 1)];
+  const blurEffect = compileShader(context, SMOOTHED_MASK_SHADER);
+  const blur = blurEffect.makeShaderWithChildren([], [linearMask]);
+  const children = [photo, ...localColors, rasterizeAlongOutline(context, selection, blur, 1)];
   return compileShader(context, GUIDED_EDGE_SHADER).makeShaderWithChildren([], children);
 }
 
