@@ -13,6 +13,8 @@ const ES_MODULE_PACKAGES = [
 ];
 
 module.exports = {
+  // One worker per platform: more would transform the same modules twice.
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

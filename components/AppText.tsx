@@ -32,7 +32,6 @@ export const AppText = ({
 };
 
 const variantStyles = StyleSheet.create({
-  pageTitle: { fontSize: 32, fontWeight: '700' },
   title: { fontSize: 24, fontWeight: '700' },
   header: { fontSize: 20, fontWeight: '700' },
   section: { fontSize: 18, fontWeight: '600' },

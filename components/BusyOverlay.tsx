@@ -31,7 +31,7 @@ export const BusyOverlay = ({ title, subtitle, progress, onCancel }: BusyOverlay
   useAnnouncement(title);
 
   return (
-    <View accessibilityViewIsModal style={styles.veil}>
+    <View accessibilityViewIsModal style={styles.scrim}>
       <Animated.View style={animatedStyles.entrance}>
         <Card style={styles.card}>
           <Spinner aria-hidden size="large" />
@@ -62,13 +62,13 @@ const animatedStyles = css.create({
 
 const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
-    veil: {
+    scrim: {
       position: 'absolute',
       inset: 0,
       alignItems: 'center',
       justifyContent: 'center',
       padding: SPACING.xl,
-      backgroundColor: colors.veil,
+      backgroundColor: colors.busyScrim,
     },
     card: { padding: 30, boxShadow: shadows.large },
   });

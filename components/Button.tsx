@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type ColorToken, RADIUS, SPACING } from '../constants/theme';
+import { type ColorToken, RADIUS, SPACING, TITLE_FONT_SCALE } from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -60,7 +60,7 @@ export const Button = ({
       <AppText
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={foreground}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={TITLE_FONT_SCALE}
         isCentered
         style={styles.label}
       >

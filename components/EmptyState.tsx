@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, type Theme } from '../constants/theme';
+import { RADIUS, SPACING, type Theme, TITLE_FONT_SCALE } from '../constants/theme';
 import { useThemedStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -19,7 +19,13 @@ export const EmptyState = ({ icon, title, message, action }: EmptyStateProps) =>
   return (
     <View style={styles.panel}>
       <IconDisc icon={icon} />
-      <AppText role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5} isCentered>
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="title"
+        maxFontSizeMultiplier={TITLE_FONT_SCALE}
+        isCentered
+      >
         {title}
       </AppText>
       <AppText color="textSecondary" isCentered style={styles.message}>

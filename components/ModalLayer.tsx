@@ -47,7 +47,7 @@ export const ModalLayer = ({
   const layer = (
     <View
       onAccessibilityEscape={onRequestClose}
-      style={[styles.layer, { backgroundColor: colors.backdrop }, style]}
+      style={[styles.layer, { backgroundColor: colors.modalScrim }, style]}
     >
       <Pressable
         accessible={false}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
+import { SPACING, TITLE_FONT_SCALE } from '../constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -25,7 +25,7 @@ export const OptionCard = ({ icon, title, description, onPress, isDisabled }: Op
     <Card style={styles.card}>
       <IconDisc icon={icon} />
       <View style={styles.text}>
-        <AppText variant="section" maxFontSizeMultiplier={1.5}>
+        <AppText variant="section" maxFontSizeMultiplier={TITLE_FONT_SCALE}>
           {title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

@@ -12,7 +12,7 @@ export const PaddingSlider = (props: Pick<SliderProps, 'value' | 'onDrag' | 'onC
       minimum={0}
       maximum={MAX_PADDING}
       step={0.01}
-      formatValue={(padding) => t('editor.percent', { value: Math.round(padding * 100) })}
+      formatValue={(padding) => t('common.percentage', { value: Math.round(padding * 100) })}
     />
   );
 };

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
+import { SPACING, TITLE_FONT_SCALE } from '../constants/theme';
 import { AppText } from './AppText';
 
 interface PageIntroProps {
@@ -10,10 +10,16 @@ interface PageIntroProps {
 
 export const PageIntro = ({ title, message }: PageIntroProps) => (
   <View style={styles.intro}>
-    <AppText role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5} isCentered>
+    <AppText
+      role="heading"
+      aria-level={2}
+      variant="title"
+      maxFontSizeMultiplier={TITLE_FONT_SCALE}
+      isCentered
+    >
       {title}
     </AppText>
-    <AppText color="textSecondary" maxFontSizeMultiplier={1.5} isCentered>
+    <AppText color="textSecondary" maxFontSizeMultiplier={TITLE_FONT_SCALE} isCentered>
       {message}
     </AppText>
   </View>

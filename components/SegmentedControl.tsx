@@ -5,18 +5,18 @@ import { useThemedStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
 }
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   /** The accessibility label of the group. */
   label: string;
   options: readonly SegmentOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  /** `tabs` is a white tray on the screen's surface; `radio` is a grey tray inside a card. */
+  /** `tabs` is a white container on the screen's surface; `radio` is a grey container inside a card. */
   kind?: 'tabs' | 'radio';
   style?: StyleProp<ViewStyle>;
 }
@@ -35,7 +35,7 @@ export const SegmentedControl = <Value extends string | number>({
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.tray, isTabs && styles.tabTray, style]}
+      style={[styles.container, isTabs && styles.tabContainer, style]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -66,13 +66,13 @@ export const SegmentedControl = <Value extends string | number>({
 
 const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
-    tray: {
+    container: {
       flexDirection: 'row',
       padding: 2,
       borderRadius: RADIUS.input + 2,
       backgroundColor: colors.field,
     },
-    tabTray: {
+    tabContainer: {
       padding: SPACING.xs,
       borderRadius: RADIUS.button,
       backgroundColor: colors.card,

@@ -32,7 +32,7 @@ function roundToStep(value: number, step: number): number {
   return Number((Math.round(value / step) * step).toFixed(6));
 }
 
-/** A drag re-renders only the slider; the parent hears of the value when the drag ends. */
+/** A drag re-renders only the slider; `onChangeEnd` receives the final value. */
 export const Slider = ({
   label,
   value,

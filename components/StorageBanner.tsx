@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { SPACING } from '../constants/theme';
-import { useStores } from '../contexts/AppContext';
+import { useSaveStatus } from '../hooks/useSaveStatus';
 import { describeError } from '../utils/describeError';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -11,8 +10,7 @@ import { Notice } from './Notice';
 /** Shows for as long as a change exists only in memory. */
 export const StorageBanner = () => {
   const { t } = useTranslation();
-  const { saveStore } = useStores();
-  const saveError = useStore(saveStore, (state) => state.saveError);
+  const { saveError, retrySave } = useSaveStatus();
 
   if (saveError === undefined) {
     return null;
@@ -25,12 +23,7 @@ export const StorageBanner = () => {
         message={describeError(saveError)}
         style={styles.banner}
       >
-        <Button
-          label={t('common.tryAgain')}
-          onPress={saveStore.getState().flush}
-          isCompact
-          style={styles.action}
-        />
+        <Button label={t('common.tryAgain')} onPress={retrySave} isCompact style={styles.action} />
       </Notice>
     </ScrollView>
   );

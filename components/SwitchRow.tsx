@@ -3,7 +3,6 @@ import Animated from 'react-native-reanimated';
 
 import type { Theme } from '../constants/theme';
 import { useThemedStyles } from '../contexts/ThemeContext';
-import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -13,15 +12,13 @@ const TRACK_PADDING = 2;
 
 interface SwitchRowProps {
   label: string;
-  icon?: IconName;
   description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch, because the system control alone is under 44 points high. */
-export const SwitchRow = ({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) => {
+export const SwitchRow = ({ value, onChange, ...rowProps }: SwitchRowProps) => {
   const styles = useThemedStyles(createStyles);
   const thumbPosition = {
     transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
@@ -37,7 +34,6 @@ export const SwitchRow = ({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       accessibilityHint={rowProps.description}
       haptic="light"
       onPress={() => onChange(!value)}
-      isDisabled={isDisabled}
     >
       <ListRow
         {...rowProps}

@@ -5,6 +5,8 @@ export const MIN_TOUCH_TARGET = 44;
 export const MAX_CONTENT_WIDTH = 640;
 /** Caps text scaling inside fixed-width controls: bars, tabs and badges. */
 export const COMPACT_FONT_SCALE = 1.25;
+/** Caps text scaling in buttons and titles, whose words would otherwise break on a small phone. */
+export const TITLE_FONT_SCALE = 1.5;
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -28,8 +30,8 @@ const LIGHT_COLORS = {
   errorTint: '#FFEFEE',
   border: '#E0E0E0',
   inputBorder: '#8A8A8A',
-  backdrop: 'rgba(0, 0, 0, 0.6)',
-  veil: 'rgba(255, 255, 255, 0.95)',
+  modalScrim: 'rgba(0, 0, 0, 0.6)',
+  busyScrim: 'rgba(255, 255, 255, 0.95)',
   /** Fill and foreground of controls drawn over a photo. */
   photoScrim: 'rgba(0, 0, 0, 0.6)',
   onPhoto: '#FFFFFF',
@@ -56,8 +58,8 @@ const DARK_COLORS: Record<ColorToken, string> = {
   errorTint: '#3D1D1B',
   border: '#38383A',
   inputBorder: '#7C7C80',
-  backdrop: 'rgba(0, 0, 0, 0.85)',
-  veil: 'rgba(0, 0, 0, 0.92)',
+  modalScrim: 'rgba(0, 0, 0, 0.85)',
+  busyScrim: 'rgba(0, 0, 0, 0.92)',
 };
 
 export interface Theme {

@@ -1,5 +1,7 @@
 import * as Haptics from 'expo-haptics';
 
+import { ignoreError } from '../utils/ignoreError';
+
 const HAPTIC_PLAYERS = {
   light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   medium: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
@@ -12,5 +14,5 @@ export type HapticKind = keyof typeof HAPTIC_PLAYERS;
 
 export function playHaptic(kind: HapticKind): void {
   // A device without a haptic engine must not fail the action that the haptic accompanies.
-  HAPTIC_PLAYERS[kind]().catch(() => undefined);
+  HAPTIC_PLAYERS[kind]().catch(ignoreError);
 }

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStores } from '../contexts/AppContext';
 import type { Item } from '../types/item';
 import type { BrandPreset } from '../types/preferences';
 import { applyPreset, findPresetConflicts, type PresetConflict } from '../utils/presets';
-import { playHaptic } from './haptics';
 import { useFeedback } from './useFeedback';
+import { useItemUpdater } from './useItemUpdater';
 
 /** Returns a function that fills the blank facts of `item`, and asks before it overwrites any. */
 export function useApplyPreset(item: Item) {
   const { t } = useTranslation();
-  const { itemStore } = useStores();
+  const updateItem = useItemUpdater(item.id);
   const { confirm, showToast } = useFeedback();
 
   function confirmOverwrite(conflicts: PresetConflict[]): Promise<boolean> {
@@ -26,11 +25,10 @@ export function useApplyPreset(item: Item) {
   return async function applyPresetToItem(preset: BrandPreset): Promise<void> {
     const conflicts = findPresetConflicts(item.facts, preset);
     const canOverwrite = conflicts.length > 0 && (await confirmOverwrite(conflicts));
-    itemStore.getState().updateItem(item.id, (latestItem) => ({
+    updateItem((latestItem) => ({
       ...latestItem,
       facts: applyPreset(latestItem.facts, preset, canOverwrite ? 'overwrite' : 'fillBlanks'),
     }));
-    playHaptic('success');
-    showToast(t('templates.preset.applied', { brand: preset.brand }));
+    showToast(t('templates.preset.applied', { brand: preset.brand }), 'success');
   };
 }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -30,7 +31,7 @@ export function useBatchRun(batchStore: BatchExportStore) {
     entries.filter((entry) => entry.status === status).length;
   const doneCount = countEntries('done');
   const failedCount = countEntries('failed');
-  const progressSum = entries.reduce((sum, entry) => sum + entry.progress, 0);
+  const progressSum = sumBy(entries, (entry) => entry.progress);
   // This turns true at most once, so a batch counts as one export for the rating rule.
   const hasDelivered = destination === 'photos' ? doneCount > 0 : deliveredPackCount > 0;
 
@@ -65,8 +66,7 @@ export function useBatchRun(batchStore: BatchExportStore) {
       }
       await savePacksToDirectory(packs, outputDirectory, options);
       setDeliveredPackCount(packs.length);
-      playHaptic('success');
-      showToast(t('export.savedToDirectory', { count: packs.length }));
+      showToast(t('export.savedToDirectory', { count: packs.length }), 'success');
     });
 
   return {

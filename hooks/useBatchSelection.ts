@@ -6,7 +6,6 @@ import { MAX_BATCH_ITEMS } from '../constants/batch';
 import { useStores } from '../contexts/AppContext';
 import type { ItemStatus } from '../types/item';
 import { sortNewestFirst } from '../utils/item';
-import { playHaptic } from './haptics';
 import { useFeedback } from './useFeedback';
 
 export function useBatchSelection() {
@@ -25,8 +24,7 @@ export function useBatchSelection() {
   function selectIds(itemIds: string[]) {
     const requestedIds = [...new Set([...selectedIds, ...itemIds])];
     if (requestedIds.length > MAX_BATCH_ITEMS) {
-      playHaptic('error');
-      showToast(t('batch.limit', { max: MAX_BATCH_ITEMS }));
+      showToast(t('batch.limit', { max: MAX_BATCH_ITEMS }), 'error');
     }
     setSelectedIds(new Set(requestedIds.slice(0, MAX_BATCH_ITEMS)));
   }

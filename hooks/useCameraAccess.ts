@@ -1,6 +1,8 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 
+import { useServices } from '../contexts/AppContext';
+import { useFeedback } from './useFeedback';
 import { useIsAppActive } from './useIsAppActive';
 
 /** Requests the camera permission on mount. `status` is undefined until it is known. */
@@ -8,6 +10,8 @@ export function useCameraAccess() {
   const [permission, requestPermission, refreshPermission] = useCameraPermissions({
     request: true,
   });
+  const { systemLinks } = useServices();
+  const { showError } = useFeedback();
   const isAppActive = useIsAppActive();
 
   // The permission can change in the system settings while the app is in the background.
@@ -17,5 +21,9 @@ export function useCameraAccess() {
     }
   }, [isAppActive, refreshPermission]);
 
-  return { status: permission?.status, requestPermission };
+  return {
+    status: permission?.status,
+    requestPermission,
+    openSettings: () => systemLinks.openAppSettings().catch(showError),
+  };
 }

@@ -1,7 +1,6 @@
 import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
-import { playHaptic } from './haptics';
 import { useFeedback } from './useFeedback';
 
 /** Returns a function that copies `text` and confirms it, naming it as `name`. */
@@ -11,7 +10,10 @@ export function useCopyText(): (name: string, text: string) => Promise<void> {
 
   return async (name, text) => {
     const isCopied = await Clipboard.setStringAsync(text).catch(() => false);
-    playHaptic(isCopied ? 'success' : 'error');
-    showToast(isCopied ? t('item.text.copied', { name }) : t('item.text.copyFailed'));
+    if (isCopied) {
+      showToast(t('item.text.copied', { name }), 'success');
+    } else {
+      showToast(t('item.text.copyFailed'), 'error');
+    }
   };
 }

@@ -5,7 +5,6 @@ import { useServices, useStores } from '../contexts/AppContext';
 import { saveNewZip, shareNewZip } from '../services/deliverZip';
 import type { FilePath } from '../services/interfaces';
 import type { TaskOptions } from '../services/TaskOptions';
-import { playHaptic } from './haptics';
 import { useFeedback } from './useFeedback';
 import { useTask } from './useTask';
 
@@ -68,8 +67,7 @@ export function useCreateBackup() {
         options,
       );
       await updateHistory({ lastBackupAt });
-      playHaptic('success');
-      showToast(t('backup.create.saved'));
+      showToast(t('backup.create.saved'), 'success');
     });
 
   return { activeTask, shareBackup, saveBackupToDirectory };

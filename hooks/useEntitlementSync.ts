@@ -6,16 +6,16 @@ import { useIsAppActive } from './useIsAppActive';
 /** Refreshes the entitlement on start, on resume and when the app store reports a change. */
 export function useEntitlementSync(): void {
   const { billing } = useServices();
-  const { load, refresh } = useStores().entitlementStore.getState();
+  const { loadEntitlement, refreshEntitlement } = useStores().entitlementStore.getState();
   const isAppActive = useIsAppActive();
 
-  useEffect(() => void load(), [load]);
+  useEffect(() => void loadEntitlement(), [loadEntitlement]);
 
   useEffect(() => {
     if (isAppActive) {
-      void refresh();
+      void refreshEntitlement();
     }
-  }, [isAppActive, refresh]);
+  }, [isAppActive, refreshEntitlement]);
 
-  useEffect(() => billing.addChangeListener(refresh), [billing, refresh]);
+  useEffect(() => billing.addChangeListener(refreshEntitlement), [billing, refreshEntitlement]);
 }

@@ -1,24 +1,18 @@
-import { create } from 'zustand';
+import { useStore } from 'zustand';
 
+import { useStores } from '../contexts/AppContext';
 import type { ExportSettings } from '../types/preferences';
 import { useSettings } from './useSettings';
 
-interface ChosenSettings {
-  itemId: string;
-  defaults: ExportSettings;
-  settings: ExportSettings;
-}
-
-const useChosenSettings = create<Partial<ChosenSettings>>(() => ({}));
-
 /** Starts from the defaults in Settings. Changes outlast a visit to the item's other tabs. */
 export function useExportSettings(itemId: string) {
+  const { exportChoiceStore } = useStores();
   const defaults = useSettings().settings.exportDefaults;
-  const chosen = useChosenSettings();
-  const isCurrent = chosen.itemId === itemId && chosen.defaults === defaults;
+  const { choice } = useStore(exportChoiceStore);
+  const isCurrent = choice?.itemId === itemId && choice.defaults === defaults;
   return {
-    settings: (isCurrent && chosen.settings) || defaults,
+    settings: isCurrent ? choice.settings : defaults,
     setSettings: (settings: ExportSettings) =>
-      useChosenSettings.setState({ itemId, defaults, settings }),
+      exportChoiceStore.setState({ choice: { itemId, defaults, settings } }),
   };
 }

@@ -5,10 +5,10 @@ import { useStores } from '../contexts/AppContext';
 import type { DialogOptions } from '../stores/feedbackStore';
 import { hasErrorCode } from '../types/errors';
 import { describeError } from '../utils/describeError';
-import { playHaptic } from './haptics';
+import { type HapticKind, playHaptic } from './haptics';
 
 export interface Feedback {
-  showToast(text: string): void;
+  showToast(text: string, haptic?: HapticKind): void;
   /** Resolves when the alert is dismissed. */
   showAlert(options: Pick<DialogOptions, 'title' | 'message'>): Promise<void>;
   /** Shows nothing for the `cancelled` error code. */
@@ -26,7 +26,12 @@ export function useFeedback(): Feedback {
       await openDialog({ ...options, confirmLabel: t('common.ok') });
     };
     return {
-      showToast,
+      showToast: (text, haptic) => {
+        if (haptic) {
+          playHaptic(haptic);
+        }
+        showToast(text);
+      },
       showAlert,
       showError: (error, title) => {
         if (hasErrorCode(error, 'cancelled')) {

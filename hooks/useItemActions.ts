@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../contexts/AppContext';
 import type { Item } from '../types/item';
 import { getDisplayTitle } from '../utils/item';
-import { playHaptic } from './haptics';
 import { useFeedback } from './useFeedback';
 import { useItemUpdater } from './useItemUpdater';
 import { useRootNavigation } from './useRootNavigation';
@@ -22,8 +21,7 @@ export function useItemActions(item: Item): ItemActions {
   const updateItem = useItemUpdater(item.id);
 
   function returnToRail(toastText: string): void {
-    playHaptic('success');
-    showToast(toastText);
+    showToast(toastText, 'success');
     navigation.popTo('Rail');
   }
 

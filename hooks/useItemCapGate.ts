@@ -21,7 +21,10 @@ export function useItemCapGate() {
       });
       return;
     }
-    await Promise.all([entitlementStore.getState().load(), itemStore.getState().waitUntilLoaded()]);
+    await Promise.all([
+      entitlementStore.getState().loadEntitlement(),
+      itemStore.getState().waitUntilLoaded(),
+    ]);
     const activeCount = countActiveItems(itemStore.getState().items.values());
     const { isPro } = entitlementStore.getState().entitlement;
     if (getRemainingActiveCapacity(activeCount, isPro) > 0) {

@@ -11,7 +11,6 @@ import { findItemAfterCleanUp } from '../stores/findItemAfterCleanUp';
 import type { Item } from '../types/item';
 import type { ExportSettings } from '../types/preferences';
 import { getPackFileName } from '../utils/fileNames';
-import { playHaptic } from './haptics';
 import { useFeedback } from './useFeedback';
 import { usePackServices } from './usePackServices';
 import { usePhotoLibraryAccess } from './usePhotoLibraryAccess';
@@ -48,8 +47,7 @@ export function useItemExport(item: Item, settings: ExportSettings, runTask: Run
       }
       await saveNewZip(services, fileName, outputDirectory, (path) => writeZip(path, options));
       recordPackExported();
-      playHaptic('success');
-      showToast(t('export.savedToDirectory', { count: 1 }));
+      showToast(t('export.savedToDirectory', { count: 1 }), 'success');
     });
 
   async function savePhotos(options: TaskOptions): Promise<void> {
@@ -64,8 +62,7 @@ export function useItemExport(item: Item, settings: ExportSettings, runTask: Run
       throw error;
     }
     recordPackExported();
-    playHaptic('success');
-    showToast(t('export.savedToPhotos', { count: savedImageIds.size }));
+    showToast(t('export.savedToPhotos', { count: savedImageIds.size }), 'success');
   }
 
   const saveToPhotos = () =>

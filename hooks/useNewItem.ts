@@ -64,8 +64,10 @@ export function useNewItem() {
     template: ShotTemplate,
     screenNames: ItemScreenName[] = ['ItemDetail'],
   ): Promise<void> {
-    const create = () => createAndOpenItem(template, screenNames);
-    return runStartAction(template.builtIn ? create : () => runWithPro('templates', create));
+    const createFromTemplate = () => createAndOpenItem(template, screenNames);
+    return runStartAction(
+      template.builtIn ? createFromTemplate : () => runWithPro('templates', createFromTemplate),
+    );
   }
 
   function startNextItem(previousItem: Item): Promise<void> {

@@ -1,17 +1,18 @@
 import { useMemo } from 'react';
 
 import { listPackImages, type PackImage } from '../services/pack/packImages';
-import type { PackSource } from '../services/pack/packSource';
+import { createPackSource } from '../services/pack/packSource';
+import type { Item } from '../types/item';
 import type { ExportSettings } from '../types/preferences';
 import { usePackServices } from './usePackServices';
 
 /** The images of a pack. Their identity changes only with the settings that alter their pixels. */
-export function usePackImages(source: PackSource, settings: ExportSettings): PackImage[] {
+export function usePackImages(item: Item, settings: ExportSettings): PackImage[] {
   const services = usePackServices();
   const { ratio, format, fitMode, transparent, originalBackgrounds, promoCard } = settings;
   return useMemo(
     () =>
-      listPackImages(services, source, {
+      listPackImages(services, createPackSource(item), {
         ratio,
         format,
         fitMode,
@@ -19,6 +20,6 @@ export function usePackImages(source: PackSource, settings: ExportSettings): Pac
         originalBackgrounds,
         promoCard,
       }),
-    [services, source, ratio, format, fitMode, transparent, originalBackgrounds, promoCard],
+    [services, item, ratio, format, fitMode, transparent, originalBackgrounds, promoCard],
   );
 }

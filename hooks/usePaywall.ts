@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices, useStores } from '../contexts/AppContext';
 import type { PlanId } from '../types/subscription';
-import { playHaptic } from './haptics';
 import { useAsyncValue } from './useAsyncValue';
 import { useBlockingActivity } from './useBlockingActivity';
 import { useFeedback } from './useFeedback';
@@ -21,8 +20,7 @@ function useResumeWhenSubscribed(): void {
   const resumeDeferredAction = useEffectEvent(() => {
     const { deferredAction } = entitlementStore.getState();
     navigation.goBack();
-    playHaptic('success');
-    showToast(t('billing.subscribed'));
+    showToast(t('billing.subscribed'), 'success');
     deferredAction?.();
   });
 
@@ -49,7 +47,7 @@ function usePurchase() {
     waitControllerRef.current = waitController;
     setPurchaseStatus('waiting');
     try {
-      const { status } = await entitlementStore.getState().purchase(planId);
+      const { status } = await entitlementStore.getState().purchasePlan(planId);
       setPurchaseStatus(status === 'pending' ? 'pending' : 'idle');
     } catch (error) {
       if (!waitController.signal.aborted) {

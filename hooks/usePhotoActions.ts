@@ -30,8 +30,7 @@ export function usePhotoActions(item: Item): PhotoActions {
       playHaptic('light');
       updateItem((latestItem) => deselectPhoto(latestItem, photo.id));
     } else if (isSelectionFull(item)) {
-      playHaptic('error');
-      showToast(t('item.selection.limit', { limit: MAX_SELECTED_PHOTOS }));
+      showToast(t('item.selection.limit', { limit: MAX_SELECTED_PHOTOS }), 'error');
     } else {
       playHaptic('light');
       updateItem((latestItem) => selectPhoto(latestItem, photo));

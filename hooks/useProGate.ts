@@ -11,7 +11,7 @@ export function useProGate() {
     reason: PaywallReason,
     action: () => void | Promise<void>,
   ): Promise<void> {
-    await entitlementStore.getState().load();
+    await entitlementStore.getState().loadEntitlement();
     const { entitlement, setDeferredAction } = entitlementStore.getState();
     if (entitlement.isPro) {
       await action();

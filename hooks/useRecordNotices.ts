@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../contexts/AppContext';
 
-const ITEM_STATUSES = ['recovered', 'unreadable', 'newer'] as const;
+const REPORTED_STATUSES = ['recovered', 'unreadable', 'newer'] as const;
 
 /** One message for each kind of record that did not load normally. */
 export function useRecordNotices(): string[] {
@@ -12,7 +12,7 @@ export function useRecordNotices(): string[] {
   const loadReport = useStore(itemStore, (state) => state.loadReport);
   const preferencesStatus = useStore(preferencesStore, (state) => state.recordStatus);
 
-  const itemMessages = ITEM_STATUSES.filter((status) => loadReport[status].length > 0).map(
+  const itemMessages = REPORTED_STATUSES.filter((status) => loadReport[status].length > 0).map(
     (status) => t(`storage.notices.${status}`, { count: loadReport[status].length }),
   );
   return preferencesStatus === 'unreadable' || preferencesStatus === 'newer'

@@ -79,8 +79,7 @@ export function useRestore() {
       await backupStore.getState().restoreBackup({ backup, mode, isPro }, options);
       // A new Rail, because the mounted one shows thumbnails of files that were replaced.
       navigation.reset({ routes: [{ name: 'Rail' }] });
-      playHaptic('success');
-      showToast(t('backup.restore.done'));
+      showToast(t('backup.restore.done'), 'success');
     });
   }
 

@@ -13,7 +13,7 @@ export function useRestorePurchases() {
   async function restorePurchases(): Promise<void> {
     setIsRestoring(true);
     try {
-      const result = await entitlementStore.getState().restore();
+      const result = await entitlementStore.getState().restorePurchases();
       if (result.status === 'cancelled') {
         return;
       }

@@ -6,6 +6,7 @@ import { importPhoto } from '../stores/importPhoto';
 import type { Item, Photo, ShotSlot } from '../types/item';
 import { getPendingSlots, setSlotSkipped } from '../utils/checklist';
 import { useFeedback } from './useFeedback';
+import { useItemUpdater } from './useItemUpdater';
 
 export interface ShotSequence {
   /** Undefined once Shoot All has no slot left. */
@@ -28,6 +29,7 @@ export function useShotSequence(item: Item, fixedSlotId: string | undefined): Sh
   const { t } = useTranslation();
   const services = useServices();
   const { itemStore } = useStores();
+  const updateItem = useItemUpdater(item.id);
   const { showError } = useFeedback();
   const [initialPhotoIds] = useState(() => item.photos.map((photo) => photo.id));
   const [savingSlotIds, setSavingSlotIds] = useState<string[]>([]);
@@ -62,10 +64,7 @@ export function useShotSequence(item: Item, fixedSlotId: string | undefined): Sh
     isRetaking: retakenPhoto !== undefined,
     isSaving: savingSlotIds.length > 0,
     saveShot,
-    skipSlot: () =>
-      itemStore
-        .getState()
-        .updateItem(item.id, (latestItem) => setSlotSkipped(latestItem, currentSlotId, true)),
+    skipSlot: () => updateItem((latestItem) => setSlotSkipped(latestItem, currentSlotId, true)),
     startRetake: setRetakenPhoto,
     cancelRetake: () => setRetakenPhoto(undefined),
   };

@@ -43,14 +43,9 @@ export function useTemplateEditor(templateId: string | undefined) {
     setDraft({ ...draft, slots });
   }
 
-  function showRefusal(message: string): void {
-    playHaptic('error');
-    showToast(message);
-  }
-
   function addSlot(): void {
     if (draft.slots.length >= MAX_TEMPLATE_SLOTS) {
-      showRefusal(t('templates.errors.tooManyShots', { maxCount: MAX_TEMPLATE_SLOTS }));
+      showToast(t('templates.errors.tooManyShots', { maxCount: MAX_TEMPLATE_SLOTS }), 'error');
       return;
     }
     setSlots([...draft.slots, { id: createId(), name: '', isWholeGarment: false }]);
@@ -61,7 +56,7 @@ export function useTemplateEditor(templateId: string | undefined) {
     if (firstError) {
       setHasSubmitted(true);
       // The field that shows the same message may be scrolled out of view.
-      showRefusal(firstError);
+      showToast(firstError, 'error');
       return;
     }
     saveTemplate({

@@ -16,10 +16,10 @@ export function findCropHandle(cropWindow: Rect, point: Point, hitRadius: number
   const center = getCenter(cropWindow);
   const findEdge = (offset: number, length: number) =>
     Math.abs(offset) > Math.max(length / 2 - hitRadius, length / 4) ? Math.sign(offset) : 0;
-  const isOutOfReach =
+  const isOutsideHitArea =
     Math.abs(point.x - center.x) > cropWindow.width / 2 + hitRadius ||
     Math.abs(point.y - center.y) > cropWindow.height / 2 + hitRadius;
-  if (isOutOfReach) {
+  if (isOutsideHitArea) {
     return { x: 0, y: 0 };
   }
   return {

@@ -24,7 +24,11 @@ export interface MaskCoverage {
 }
 
 /** Returns, for each row of the grid, its runs of cells that satisfy `predicate`. */
-function findRuns(pixels: Uint8Array, grid: Size, predicate: (alpha: number) => boolean): Rect[][] {
+function findRowRects(
+  pixels: Uint8Array,
+  grid: Size,
+  predicate: (alpha: number) => boolean,
+): Rect[][] {
   return Array.from({ length: grid.height }, (_, row) => {
     const runs: Rect[] = [];
     let runLength = 0;
@@ -59,8 +63,10 @@ export function measureCoverage(skia: SkiaApi, mask: SkImage): MaskCoverage {
   });
   const pixels = withDisposal((track) => readRgbaPixels(track(gridImage)));
   return {
-    keptRects: findRuns(pixels, grid, (alpha) => alpha > 0).flat(),
-    removedRects: findRuns(pixels, grid, (alpha) => alpha < 255).flat(),
-    outline: findRuns(pixels, grid, (alpha) => alpha >= MIN_OUTLINE_ALPHA).flatMap(getRowCorners),
+    keptRects: findRowRects(pixels, grid, (alpha) => alpha > 0).flat(),
+    removedRects: findRowRects(pixels, grid, (alpha) => alpha < 255).flat(),
+    outline: findRowRects(pixels, grid, (alpha) => alpha >= MIN_OUTLINE_ALPHA).flatMap(
+      getRowCorners,
+    ),
   };
 }

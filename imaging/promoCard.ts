@@ -5,6 +5,7 @@ import type {
   SkParagraphBuilder,
   SkTextStyle,
 } from '@shopify/react-native-skia';
+import { sumBy } from 'es-toolkit/math';
 
 import type { Size } from '../types/geometry';
 import type { SkiaApi } from '../types/skia';
@@ -86,7 +87,7 @@ export function renderPromoCard(
       };
       return track(buildParagraph(paragraphBuilder, text, style, edge - 2 * padding));
     });
-    const textHeight = paragraphs.reduce((sum, paragraph) => sum + paragraph.getHeight(), 0);
+    const textHeight = sumBy(paragraphs, (paragraph) => paragraph.getHeight());
     const panelHeight =
       paragraphs.length === 0 ? 0 : textHeight + gap * (paragraphs.length - 1) + 2 * padding;
     const coverHeight = Math.floor(edge - panelHeight);

@@ -56,6 +56,7 @@ const ItemCamera = ({ item, slotId }: ItemCameraProps) => {
           slotName={slot.name}
           isUndetermined={access.status === 'undetermined'}
           onRequestPermission={access.requestPermission}
+          onOpenSettings={access.openSettings}
           onImport={startImport}
         />
       );

@@ -3,7 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { runExpoCli } from '../test/support/browser';
+import { runExpoTool } from './runExpoTool';
 
 const PLATFORMS = ['ios', 'android'];
 const NON_APP_SOURCE_PATTERN = /^\/(dev|test|bench|scripts)\//;
@@ -42,10 +42,14 @@ const bytecodeArgs =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 try {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  runExpoCli(
-    ['export', ...platformArgs, ...bytecodeArgs, '--source-maps', '--output-dir', outputDirectory],
-    '.',
-  );
+  runExpoTool('.', 'cli', [
+    'export',
+    ...platformArgs,
+    ...bytecodeArgs,
+    '--source-maps',
+    '--output-dir',
+    outputDirectory,
+  ]);
   PLATFORMS.forEach((platform) => checkBundle(outputDirectory, platform));
 } finally {
   rmSync(outputDirectory, { recursive: true, force: true });

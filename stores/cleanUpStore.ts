@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services/interfaces';
-import { stageEdit } from '../services/photos/saveEdit';
+import { stageEdit } from '../services/photos/stageEdit';
 import { segmentPhoto } from '../services/photos/segmentPhoto';
 import { enqueueWork } from '../services/workQueue';
 import type { Item, Photo } from '../types/item';

@@ -3,6 +3,7 @@ import type { Unit } from '../types/facts';
 import { createCleanUpStore } from './cleanUpStore';
 import { createRecordStores } from './createRecordStores';
 import { createEntitlementStore } from './entitlementStore';
+import { createExportChoiceStore } from './exportChoiceStore';
 import { createFeedbackStore } from './feedbackStore';
 import { createRatingStore } from './ratingStore';
 
@@ -14,6 +15,7 @@ export function createStores(services: Services, defaultUnit: Unit) {
     ...recordStores,
     cleanUpStore: createCleanUpStore(services, recordStores.itemStore),
     entitlementStore: createEntitlementStore(services),
+    exportChoiceStore: createExportChoiceStore(),
     feedbackStore: createFeedbackStore(),
     ratingStore: createRatingStore(services),
   };

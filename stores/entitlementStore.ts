@@ -13,13 +13,13 @@ interface EntitlementState {
   deferredAction: (() => void) | undefined;
   setDeferredAction(action: (() => void) | undefined): void;
   /** Reads the cached entitlement. Later calls wait for the first one. */
-  load(): Promise<void>;
-  /** Asks the app store. A failure keeps the cached entitlement, so a subscriber stays one offline. */
-  refresh(): Promise<void>;
+  loadEntitlement(): Promise<void>;
+  /** Asks the app store. A failure keeps the cached entitlement, so `isPro` persists offline. */
+  refreshEntitlement(): Promise<void>;
   /** Rejects with the `AppError` code `storeUnavailable`. */
-  purchase(planId: PlanId): Promise<PurchaseResult>;
+  purchasePlan(planId: PlanId): Promise<PurchaseResult>;
   /** Rejects with the `AppError` code `storeUnavailable`. */
-  restore(): Promise<RestoreResult>;
+  restorePurchases(): Promise<RestoreResult>;
 }
 
 export type EntitlementStore = StoreApi<EntitlementState>;
@@ -48,7 +48,7 @@ export function createEntitlementStore({
     async function runTransaction<Result extends PurchaseResult>(
       startTransaction: () => Promise<Result>,
     ): Promise<Result> {
-      await get().load();
+      await get().loadEntitlement();
       const result = await startTransaction().catch((cause: unknown) => {
         throw new AppError('storeUnavailable', { cause });
       });
@@ -65,13 +65,13 @@ export function createEntitlementStore({
       deferredAction: undefined,
       setDeferredAction: (deferredAction) => set({ deferredAction }),
 
-      load() {
+      loadEntitlement() {
         loadPromise ??= readCache();
         return loadPromise;
       },
 
-      async refresh() {
-        await get().load();
+      async refreshEntitlement() {
+        await get().loadEntitlement();
         latestRequestId += 1;
         const requestId = latestRequestId;
         const entitlement = await billing.getEntitlement().catch(ignoreError);
@@ -80,7 +80,7 @@ export function createEntitlementStore({
         }
       },
 
-      purchase(planId) {
+      purchasePlan(planId) {
         // A purchase cannot be aborted, so a second call joins it instead of buying twice.
         purchasePromise ??= runTransaction(() => billing.purchase(planId)).finally(() => {
           purchasePromise = undefined;
@@ -88,7 +88,7 @@ export function createEntitlementStore({
         return purchasePromise;
       },
 
-      restore: () => runTransaction(() => billing.restore()),
+      restorePurchases: () => runTransaction(() => billing.restore()),
     };
   });
 }

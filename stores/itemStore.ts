@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { commitItem } from '../services/records/commitRecord';
 import { deleteRecord } from '../services/records/deleteRecord';
 import { getItemLocation, type RecordStorage } from '../services/records/layout';
-import { findLeftovers, sweepLeftovers } from '../services/records/leftovers';
+import { findStaleFiles, removeStaleFiles } from '../services/records/staleFiles';
 import type { RecordStatus } from '../services/records/readRecord';
 import type { StagedFile } from '../services/records/StagedFile';
 import {
@@ -124,10 +124,10 @@ export function createItemStore(
     }
 
     async function runInitialLoad() {
-      const leftovers = await findLeftovers(fileStore).catch(ignoreError);
+      const staleFiles = await findStaleFiles(fileStore).catch(ignoreError);
       await reloadItems();
-      if (leftovers) {
-        await sweepLeftovers(fileStore, leftovers, getItem).catch(ignoreError);
+      if (staleFiles) {
+        await removeStaleFiles(fileStore, staleFiles, getItem).catch(ignoreError);
       }
     }
 

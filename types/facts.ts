@@ -6,7 +6,7 @@ export const STANDARD_MEASUREMENTS = ['pitToPit', 'length', 'waist', 'inseam', '
 
 export const unitSchema = z.enum(UNITS);
 
-export const measurementSchema = z.object({
+const measurementSchema = z.object({
   /** A member of `STANDARD_MEASUREMENTS`, or the seller's text when `isCustom` is true. */
   name: z.string(),
   isCustom: z.boolean(),

@@ -4,9 +4,11 @@ import { editSchema } from './edit';
 import { factsSchema } from './facts';
 import { idSchema, itemFileNameSchema, timestampSchema } from './primitives';
 
+export const ITEM_STATUSES = ['active', 'archived'] as const;
+
 export const photoFormatSchema = z.enum(['jpeg', 'heic', 'png']);
 
-export const photoSchema = z.object({
+const photoSchema = z.object({
   id: idSchema,
   slotId: idSchema.optional(),
   originalUri: itemFileNameSchema,
@@ -20,7 +22,7 @@ export const photoSchema = z.object({
 });
 
 /** A slot's state and photos are derived from `Photo.slotId`: see utils/checklist.ts. */
-export const shotSlotSchema = z.object({
+const shotSlotSchema = z.object({
   id: idSchema,
   name: z.string(),
   /** Whether Clean Up cuts out this slot's photos. */
@@ -28,7 +30,7 @@ export const shotSlotSchema = z.object({
   isSkipped: z.boolean(),
 });
 
-export const listingTextSchema = z.discriminatedUnion('edited', [
+const listingTextSchema = z.discriminatedUnion('edited', [
   z.object({ edited: z.literal(false) }),
   z.object({
     edited: z.literal(true),
@@ -42,7 +44,7 @@ export const itemSchema = z.object({
   id: idSchema,
   title: z.string(),
   templateId: idSchema,
-  status: z.enum(['active', 'archived']),
+  status: z.enum(ITEM_STATUSES),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   slots: z.array(shotSlotSchema),

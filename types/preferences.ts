@@ -9,8 +9,10 @@ export const EXPORT_FORMATS = ['jpeg', 'png'] as const;
 export const EXPORT_LONG_EDGES = [1080, 1600, 2048] as const;
 export const EXPORT_FIT_MODES = ['fit', 'fill'] as const;
 export const TIMER_DURATIONS_SECONDS = [0, 3, 10] as const;
+export const MIN_OVERLAY_OPACITY = 0.2;
+export const MAX_OVERLAY_OPACITY = 0.6;
 
-export const exportSettingsSchema = z.object({
+const exportSettingsSchema = z.object({
   ratio: z.enum(EXPORT_RATIOS),
   format: z.enum(EXPORT_FORMATS),
   longEdge: z.literal(EXPORT_LONG_EDGES),
@@ -22,15 +24,15 @@ export const exportSettingsSchema = z.object({
   promoCard: z.boolean(),
 });
 
-export const cameraSettingsSchema = z.object({
+const cameraSettingsSchema = z.object({
   isGridVisible: z.boolean(),
   timerSeconds: z.literal(TIMER_DURATIONS_SECONDS),
   isOverlayEnabled: z.boolean(),
-  overlayOpacity: z.number().min(0.2).max(0.6),
+  overlayOpacity: z.number().min(MIN_OVERLAY_OPACITY).max(MAX_OVERLAY_OPACITY),
   overlayPhoto: z.object({ itemId: idSchema, photoId: idSchema }).nullable(),
 });
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   /** The unit that new items start with. */
   unit: unitSchema,
   exportDefaults: exportSettingsSchema,
@@ -38,9 +40,9 @@ export const settingsSchema = z.object({
   cleanUp: z.object({ backgroundHex: hexColorSchema, padding: paddingSchema }),
 });
 
-export const templateSlotSchema = z.object({ name: z.string(), isWholeGarment: z.boolean() });
+const templateSlotSchema = z.object({ name: z.string(), isWholeGarment: z.boolean() });
 
-export const shotTemplateSchema = z.object({
+const shotTemplateSchema = z.object({
   id: idSchema,
   name: z.string(),
   slots: z.array(templateSlotSchema).min(1),
@@ -48,7 +50,7 @@ export const shotTemplateSchema = z.object({
   updatedAt: timestampSchema,
 });
 
-export const brandPresetSchema = z.object({
+const brandPresetSchema = z.object({
   id: idSchema,
   brand: z.string(),
   defaults: publicFactsSchema.omit({ brand: true }),

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
@@ -7,7 +9,7 @@ export function readAscii(bytes: Uint8Array, offset: number, length: number): st
 }
 
 export function concatBytes(parts: Uint8Array[]): Uint8Array {
-  const result = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  const result = new Uint8Array(sumBy(parts, (part) => part.length));
   let offset = 0;
   for (const part of parts) {
     result.set(part, offset);

@@ -20,9 +20,9 @@ export function formatBackupDate(timestamp: string): string {
   return format(timestamp, 'PP, p');
 }
 
-export function describeContents(items: readonly Item[]): string {
+export function describeBackupContents(items: readonly Item[]): string {
   return i18n.t('backup.contents', {
-    items: i18n.t('backup.itemCount', { count: items.length }),
+    items: i18n.t('common.itemCount', { count: items.length }),
     photos: i18n.t('backup.photoCount', { count: items.flatMap((item) => item.photos).length }),
   });
 }

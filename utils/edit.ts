@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import { WHITE_BACKDROP_HEX } from '../constants/backdrops';
 import type { Adjustments, Edit, Recipe, Stroke } from '../types/edit';
 
@@ -40,13 +42,11 @@ export function getBackdropHex({ background }: Adjustments): string {
 
 /** Masks and strokes are immutable, so they are compared by reference. */
 export function isSameRecipe(first: Recipe, second: Recipe): boolean {
-  const serialize = ({ adjustments }: Recipe) =>
-    JSON.stringify({ ...DEFAULT_ADJUSTMENTS, ...adjustments });
   return (
     first.maskPng === second.maskPng &&
     first.strokes.length === second.strokes.length &&
     first.strokes.every((stroke, index) => stroke === second.strokes[index]) &&
-    serialize(first) === serialize(second)
+    isEqual(first.adjustments, second.adjustments)
   );
 }
 

@@ -7,7 +7,7 @@ const MAX_SLUG_LENGTH = 48;
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 const IMAGE_EXTENSIONS = { jpeg: 'jpg', png: 'png' } as const;
 
-type ImageFormat = ExportSettings['format'];
+type ExportFormat = ExportSettings['format'];
 
 /** Keeps the letters and digits of any script, which need no escaping on any file system. */
 function createSlug(text: string): string {
@@ -15,13 +15,13 @@ function createSlug(text: string): string {
   return [...words.join('-')].slice(0, MAX_SLUG_LENGTH).join('').replace(/-$/, '');
 }
 
-export function getPhotoFileName(index: number, slotName: string, format: ImageFormat): string {
+export function getPhotoFileName(index: number, slotName: string, format: ExportFormat): string {
   const prefix = String(index + 1).padStart(2, '0');
   return `${prefix}_${createSlug(slotName) || 'photo'}.${IMAGE_EXTENSIONS[format]}`;
 }
 
 /** Unnumbered, because some marketplaces ban text on listing photos. */
-export function getPromoCardFileName(format: ImageFormat): string {
+export function getPromoCardFileName(format: ExportFormat): string {
   return `promo.${IMAGE_EXTENSIONS[format]}`;
 }
 

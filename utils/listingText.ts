@@ -10,7 +10,7 @@ import {
 
 type ListingSource = Pick<Item, 'facts' | 'listingText'>;
 
-export function generateListingText(facts: Facts): string {
+function generateListingText(facts: Facts): string {
   const publicFacts = getPublicFacts(facts);
   const attributeText = formatFactLines(getAttributeLines(publicFacts));
   const measurementText = formatFactLines(getMeasurementLines(publicFacts));

@@ -33,7 +33,7 @@ export function listMeasurements(measurements: readonly Measurement[], unit: Uni
 }
 
 /** Returns an empty string for a measurement without a value. */
-export function formatMeasurementValue({ value, unit }: Measurement, displayUnit: Unit): string {
+function formatMeasurementValue({ value, unit }: Measurement, displayUnit: Unit): string {
   if (value === undefined) {
     return '';
   }

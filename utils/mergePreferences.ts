@@ -1,4 +1,5 @@
 import { isAfter } from 'date-fns/isAfter';
+import { isEqual } from 'es-toolkit/predicate';
 
 import type { Preferences, Settings } from '../types/preferences';
 
@@ -23,7 +24,7 @@ export function mergePreferences(
   backup: Preferences,
   defaultSettings: Settings,
 ): Preferences {
-  const hasDefaultSettings = JSON.stringify(phone.settings) === JSON.stringify(defaultSettings);
+  const hasDefaultSettings = isEqual(phone.settings, defaultSettings);
   return {
     settings: hasDefaultSettings ? backup.settings : phone.settings,
     templates: mergeById(phone.templates, backup.templates),

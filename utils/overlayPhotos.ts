@@ -3,6 +3,7 @@ import type { Item, Photo, ShotSlot } from '../types/item';
 import { findPhotoSlot } from './checklist';
 import { getDisplayTitle, sortNewestFirst } from './item';
 import { getSelectedPhotos } from './selection';
+import { foldText } from './text';
 
 export interface OverlayPhoto {
   item: Item;
@@ -32,7 +33,7 @@ export function findPreviousSlotPhoto(
   const earlierItems = [...items].filter((item) => item.createdAt < currentItem.createdAt);
   for (const item of sortNewestFirst(earlierItems)) {
     const photo = [...getSelectedPhotos(item), ...item.photos].find(
-      (candidate) => findPhotoSlot(item, candidate)?.name.toLowerCase() === slot.name.toLowerCase(),
+      (candidate) => foldText(findPhotoSlot(item, candidate)?.name ?? '') === foldText(slot.name),
     );
     if (photo) {
       return { item, photo };

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FocusChain } from '../../hooks/useFocusChain';
-import { type Facts, type Measurement, UNITS } from '../../types/facts';
+import { type Facts, type Measurement } from '../../types/facts';
 import {
   getMeasurementKey,
   getMeasurementLabel,
@@ -12,7 +12,7 @@ import {
   upsertMeasurement,
 } from '../../utils/measurements';
 import { Card } from '../Card';
-import { SegmentedControl } from '../SegmentedControl';
+import { UnitPicker } from '../UnitPicker';
 import { CustomMeasurementForm } from './CustomMeasurementForm';
 import { MeasurementField } from './MeasurementField';
 
@@ -39,9 +39,8 @@ export const MeasurementsCard = ({ facts, focusChain, onChange }: MeasurementsCa
 
   return (
     <Card title={t('facts.measurements')}>
-      <SegmentedControl
+      <UnitPicker
         label={t('facts.unit')}
-        options={UNITS.map((value) => ({ value, label: t(`facts.unitNames.${value}`) }))}
         value={unit}
         onChange={(value) =>
           onChange({ unit: value, measurements: reparseRejectedText(facts.measurements, value) })

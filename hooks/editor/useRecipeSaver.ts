@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices, useStores } from '../../contexts/AppContext';
-import { stageEdit } from '../../services/photos/saveEdit';
+import { stageEdit } from '../../services/photos/stageEdit';
 import type { Recipe } from '../../types/edit';
 import type { Photo } from '../../types/item';
 import { setPhotoEdit } from '../../utils/itemPhotos';

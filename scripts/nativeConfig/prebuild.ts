@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
+
+import { runExpoTool } from '../runExpoTool';
 
 const CHECKOUT_DIRECTORY = path.join(__dirname, '../..');
 const PREBUILD_INPUTS = [
@@ -23,20 +24,6 @@ interface AppleAutolinking {
 
 interface ReactNativeAutolinking {
   dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
-}
-
-function runExpoTool(
-  projectDirectory: string,
-  tool: 'cli' | 'autolinking',
-  args: string[],
-): string {
-  const toolPath = path.join(CHECKOUT_DIRECTORY, 'node_modules/expo/bin', tool);
-  return execFileSync(process.execPath, [toolPath, ...args], {
-    cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
 }
 
 /** Generates the native projects in `projectDirectory`, so that the checkout stays untouched. */

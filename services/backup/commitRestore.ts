@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { getItemFileNames } from '../../utils/itemFiles';
 import type { PlannedItem, RestorePlan } from '../../utils/restorePlan';
 import { throwIfCancelled } from '../../utils/scheduling';
@@ -24,7 +26,7 @@ function getStagedPath(journal: FilePath, itemId: string, fileName: string): Fil
 }
 
 function sumSizes(files: ArchivedFile[]): number {
-  return files.reduce((total, file) => total + file.size, 0);
+  return sumBy(files, (file) => file.size);
 }
 
 /** Reads every file to check its CRC, and stages those that belong to a planned item. */

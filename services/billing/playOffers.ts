@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit/array';
+
 import type { BillingPeriod, OfferPhase, PlanId, Product } from '../../types/subscription';
 
 interface PlayPricingPhase {
@@ -56,9 +58,7 @@ function getFirstChargeMicros(offer: PlayOffer): number {
 
 /** Returns the offer with the lowest first charge, which is the one both shown and bought. */
 export function selectPlayOffer(product: PlayProduct): PlayOffer {
-  const [offer] = [...product.offers].sort(
-    (first, second) => getFirstChargeMicros(first) - getFirstChargeMicros(second),
-  );
+  const offer = minBy(product.offers, getFirstChargeMicros);
   if (!offer) {
     throw new Error(`productId=${product.productId} has no active base plan`);
   }

@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { i18n } from '../../locales/i18n';
 import { throwIfCancelled } from '../../utils/scheduling';
 import { writeArchive } from '../archive/writeArchive';
 import { shareNewZip } from '../deliverZip';
@@ -17,7 +18,7 @@ export function sharePacks(
   packs: BatchPack[],
   options: TaskOptions = {},
 ): Promise<void> {
-  const fileName = `swingtag-packs-${lightFormat(new Date(), 'yyyy-MM-dd-HHmm')}.zip`;
+  const fileName = i18n.t('batch.fileName', { date: lightFormat(new Date(), 'yyyy-MM-dd-HHmm') });
   return shareNewZip(services, fileName, (path) =>
     writeArchive(services.fileStore, path, packs, options),
   );

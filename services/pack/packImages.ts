@@ -93,7 +93,7 @@ export function encodePackImage(
   { longEdge, format }: ExportSettings,
   signal?: AbortSignal,
 ): Promise<Uint8Array> {
-  const encode = () =>
+  const encodeImage = () =>
     withAsyncDisposal(async (track) => {
       const pixels = track(await image.render(longEdge));
       await yieldToEventLoop();
@@ -102,5 +102,5 @@ export function encodePackImage(
         ? pixels.encodeToBytes(ImageFormat.PNG)
         : pixels.encodeToBytes(ImageFormat.JPEG, EXPORT_JPEG_QUALITY);
     });
-  return enqueueWork(encode, signal);
+  return enqueueWork(encodeImage, signal);
 }

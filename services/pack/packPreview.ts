@@ -13,11 +13,11 @@ export function renderPackPreview(
   image: PackImage,
   signal: AbortSignal,
 ): Promise<string> {
-  const render = () =>
+  const renderPreview = () =>
     withAsyncDisposal(async (track) => {
       const pixels = track(await image.render(PREVIEW_LONG_EDGE));
       const preview = track(renderOnCheckerboard(skia, pixels));
       return `data:image/jpeg;base64,${preview.encodeToBase64(ImageFormat.JPEG, EXPORT_JPEG_QUALITY)}`;
     });
-  return enqueueWork(render, signal);
+  return enqueueWork(renderPreview, signal);
 }

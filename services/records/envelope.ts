@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { AppError } from '../../types/errors';
 
-export const RECORD_VERSION = 1;
+const RECORD_VERSION = 1;
 /** At most 1.5 MB of UTF-8. Android cannot read back a value over about 2 MB. */
 const MAX_RECORD_LENGTH = 500_000;
 

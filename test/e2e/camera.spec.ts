@@ -4,6 +4,7 @@ import { getSlotState } from '../../utils/checklist';
 import {
   getButton,
   getDevEvents,
+  getHeading,
   getItems,
   openApp,
   openItem,
@@ -15,7 +16,6 @@ import { chooseImportFiles } from '../support/importFiles';
 import { createQuadrantPhoto } from '../support/quadrantPhotos';
 import { expect, test } from './fixtures';
 
-const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const getSwitch = (page: Page, name: string) => page.getByRole('switch', { name });
 const getShotsTab = (page: Page) => page.getByRole('tab', { name: 'Shots' });
 const getOverlay = (page: Page, caption: string) =>
@@ -136,7 +136,7 @@ test('a turned landscape overlay still fills the preview', async ({ page }) => {
   expect(overlayBox.height).toBeCloseTo(previewBox.height, 0);
 });
 
-test('a camera that fails to start says so', async ({ page }) => {
+test('a camera that fails to start shows an error', async ({ page }) => {
   await openSeededItem(page);
   await getButton(page, 'Shoot All').click();
   await takePhoto(page);
@@ -199,7 +199,7 @@ test.describe('Shoot All', () => {
     expect((await getSlotStates(page)).slice(3)).toEqual(['captured', 'skipped', 'captured']);
   });
 
-  test('Retake replaces the last photo and then carries on', async ({ page }) => {
+  test('Retake replaces the last photo and then continues', async ({ page }) => {
     await openSeededItem(page);
     await getButton(page, 'Shoot All').click();
     await takePhoto(page);
@@ -227,7 +227,7 @@ test.describe('Shoot All', () => {
     await expect(getOverlay(page, 'Back, First')).toBeVisible();
   });
 
-  test('Next Item carries on with the first slot of a new item', async ({ page }) => {
+  test('Next Item continues with the first slot of a new item', async ({ page }) => {
     await openSeededItem(page, { photoCount: 5 });
     await getButton(page, 'Shoot All').click();
     await getButton(page, 'Skip').click();

@@ -303,13 +303,20 @@ test('a failed cutout shows its message and changes nothing', async ({ page }) =
   await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 
-test('a failed save keeps the edit, and leaving then asks first', async ({ page }) => {
+test('a failed save keeps the edit on screen', async ({ page }) => {
   await runAutoCutout(page);
   await setDevSwitches(page, { disk: 'full' });
 
   await getButton(page, 'Save').click();
   await expect(page.getByText("Your phone's storage is full")).toBeVisible();
   await getButton(page, 'OK').click();
+
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+});
+
+test('leaving with unsaved changes asks before discarding them', async ({ page }) => {
+  await runAutoCutout(page);
+
   await getButton(page, 'Close').click();
   await page.getByRole('button', { name: /^Discard/ }).click();
 

@@ -28,7 +28,9 @@ test('a new item is on the Rail after a restart', async ({ page }) => {
   await expect(page.getByText('1 of 3')).toBeVisible();
 });
 
-test('archiving moves an item to the Archived tab and frees its place', async ({ page }) => {
+test('archiving moves an item to the Archived tab and decrements the active count', async ({
+  page,
+}) => {
   await openSeededItem(page, { title: 'Wool coat' });
 
   await getButton(page, 'Archive').click();

@@ -28,7 +28,7 @@ test('a change that could not be saved is shown, and Try Again saves it', async 
   expect((await getItems(page))[0]?.facts.brand).toBe('Harbour Row');
 });
 
-test('items come back after AsyncStorage resets', async ({ page }) => {
+test('items are recovered after AsyncStorage resets', async ({ page }) => {
   await openApp(page);
   await seedItems(page, [{ title: 'Red shirt', photoCount: 1 }, { title: 'Wool coat' }]);
   const expectedItems = await getItems(page);
@@ -55,7 +55,7 @@ test('a missing photo shows as missing and does not block a backup', async ({ pa
   await openApp(page);
   await expect(page.getByTestId('thumbnail-missing')).toHaveCount(1);
   await openBackupScreen(page);
-  const backup = await downloadBackup(page);
+  const backup = await downloadBackup(page, 'Save Backup to Folder');
 
   expect(backup.files.size).toBe(2);
   await expect(page.getByRole('dialog')).toContainText('1 photo or cutout file is missing');

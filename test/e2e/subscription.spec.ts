@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   getButton,
   getField,
+  getHeading,
   getItems,
   openApp,
   openItem,
@@ -11,7 +12,7 @@ import {
   setDevSwitches,
 } from '../support/app';
 import { exportPack } from '../support/exportPack';
-import { getHeading, getPaywall, readIsPro, setSubscription } from '../support/subscription';
+import { getPaywall, readIsPro, setSubscription } from '../support/subscription';
 import { expect, test } from './fixtures';
 
 const FULL_RAIL = [{ title: 'Coat' }, { title: 'Dress' }, { title: 'Scarf' }];

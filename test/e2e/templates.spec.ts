@@ -1,8 +1,7 @@
-import { getButton, getField, getItems, openTab } from '../support/app';
+import { getButton, getField, getHeading, getItems, openTab } from '../support/app';
 import {
   createPreset,
   createTemplate,
-  getHeading,
   getPaywall,
   openTemplatesAsSubscriber,
   setSubscription,
@@ -36,13 +35,11 @@ test('a new item gets the shots of the template that is picked', async ({ page }
   ]);
 });
 
-test('the Template Picker follows reordering and deletion', async ({ page }) => {
-  for (const name of ['Jeans', 'Shoes', 'Bags']) {
+test('the Template Picker follows reordering', async ({ page }) => {
+  for (const name of ['Shoes', 'Bags']) {
     await createTemplate(page, name);
   }
   await getButton(page, 'Move Bags up').click();
-  await getButton(page, 'Delete Jeans').click();
-  await getButton(page, 'Delete').click();
   await getButton(page, 'Back').click();
 
   await getButton(page, 'New Item').click();
@@ -51,6 +48,13 @@ test('the Template Picker follows reordering and deletion', async ({ page }) => 
     'Bags',
     'Shoes',
   ]);
+});
+
+test('a template can be deleted', async ({ page }) => {
+  await createTemplate(page, 'Jeans');
+  await getButton(page, 'Delete Jeans').click();
+  await getButton(page, 'Delete').click();
+  await expect(getButton(page, 'Edit Jeans')).toBeHidden();
 });
 
 test('a preset fills blanks, and overwrites only after asking', async ({ page }) => {
@@ -71,13 +75,16 @@ test('a preset fills blanks, and overwrites only after asking', async ({ page })
   await expect(getField(page, 'Material')).toHaveValue('Denim');
 });
 
-test('a preset can be edited and deleted', async ({ page }) => {
+test('a preset can be edited', async ({ page }) => {
   await createPreset(page, { Brand: 'Acme' });
   await getButton(page, 'Edit Acme').click();
   await getField(page, 'Size').fill('W32 L30');
   await getButton(page, 'Save').click();
   await expect(page.getByText('Size: W32 L30')).toBeVisible();
+});
 
+test('a preset can be deleted', async ({ page }) => {
+  await createPreset(page, { Brand: 'Acme' });
   await getButton(page, 'Delete Acme').click();
   await getButton(page, 'Delete').click();
   await expect(getHeading(page, 'No presets yet')).toBeVisible();

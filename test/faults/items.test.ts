@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { stageEdit } from '../../services/photos/saveEdit';
+import { stageEdit } from '../../services/photos/stageEdit';
 import { importPhoto } from '../../stores/importPhoto';
 import type { Stroke } from '../../types/edit';
 import type { Photo } from '../../types/item';

@@ -17,6 +17,10 @@ export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
 
+export function getHeading(page: Page, name: string): Locator {
+  return page.getByRole('heading', { name, exact: true });
+}
+
 export function getField(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name, exact: true });
 }

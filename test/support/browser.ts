@@ -1,5 +1,4 @@
 import { type Browser, chromium, type LaunchOptions, type Page } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
@@ -8,7 +7,32 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sirv from 'sirv';
 
+import { runExpoTool } from '../../scripts/runExpoTool';
+
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+/** Replaces Playwright's own list, because Chromium reads only the last `--disable-features`. */
+const DISABLED_FEATURES = [
+  // These load pages of their own in every context, which costs about a second per test.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // These make background network requests.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // This drops input that arrives before a page's first paint.
+  'PaintHolding',
+];
+const CHROMIUM_ARGS = [
+  '--use-fake-device-for-media-stream',
+  // Without a GPU, SwiftShader provides WebGL for Skia's canvas, but is slow at compositing.
+  '--enable-unsafe-swiftshader',
+  '--disable-gpu-compositing',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  '--disable-quic',
+];
 
 export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
@@ -37,17 +61,11 @@ function findChromium(): string {
 export function getLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
-    // SwiftShader provides WebGL for Skia's canvas on a machine without a GPU.
-    args: [
-      '--use-fake-device-for-media-stream',
-      '--enable-unsafe-swiftshader',
-      '--disable-quic',
-      ...extraArgs,
-    ],
+    args: [...CHROMIUM_ARGS, ...extraArgs],
   };
 }
 
-export function launchBrowser(extraArgs: string[] = []): Promise<Browser> {
+function launchBrowser(extraArgs: string[] = []): Promise<Browser> {
   return chromium.launch(getLaunchOptions(extraArgs));
 }
 
@@ -59,14 +77,6 @@ export async function createPhonePage(browser: Browser, url: string): Promise<Pa
   return context.newPage();
 }
 
-export function runExpoCli(args: string[], workingDirectory: string): void {
-  execFileSync(process.execPath, [path.resolve('node_modules/expo/bin/cli'), ...args], {
-    cwd: workingDirectory,
-    env: { ...process.env, EXPO_OFFLINE: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-}
-
 /** Builds the dev entry and serves it on loopback, unless SWINGTAG_URL names a running server. */
 export async function startAppServer(): Promise<AppServer> {
   if (process.env.SWINGTAG_URL) {
@@ -74,7 +84,14 @@ export async function startAppServer(): Promise<AppServer> {
   }
 
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'swingtag-web-'));
-  runExpoCli(['export', '--platform', 'web', '--output-dir', outputDirectory], 'dev');
+  runExpoTool('dev', 'cli', [
+    'export',
+    '--platform',
+    'web',
+    '--no-minify',
+    '--output-dir',
+    outputDirectory,
+  ]);
   const server = createServer(sirv(outputDirectory)).listen(0, '127.0.0.1');
   await once(server, 'listening');
 

@@ -1,8 +1,7 @@
 import { ensureWorkingCopy } from '../../services/import/workingCopy';
 import { importPhoto } from '../../stores/importPhoto';
 import type { Photo } from '../../types/item';
-import { getDefaultTemplate } from '../../utils/defaultPreferences';
-import { createItem } from '../../utils/item';
+import { buildItem } from './buildItem';
 import { createDataUri, createDevice, startApp } from './device';
 import { createNodePhotoDecoder } from './photoDecoder';
 import { loadSkia } from './skia';
@@ -12,7 +11,7 @@ export async function createImportContext() {
   const { fileStore, itemStore } = await startApp(createDevice());
   const photoDecoder = createNodePhotoDecoder(fileStore);
   const services = { skia: await loadSkia(), fileStore, photoDecoder };
-  const item = createItem(getDefaultTemplate(), 'cm');
+  const item = buildItem();
   await itemStore.getState().addItem(item);
 
   return {

@@ -8,15 +8,16 @@ import { createPromoParagraphBuilder } from '../../imaging/promoCard';
 import type { PhotoDecoder } from '../../services/import/PhotoDecoder';
 import type { FileStore } from '../../services/interfaces';
 import type { PhotoSavingServices } from '../../services/pack/saveToPhotoLibrary';
-import { stageEdit } from '../../services/photos/saveEdit';
+import { stageEdit } from '../../services/photos/stageEdit';
 import { createRecordStores } from '../../stores/createRecordStores';
 import { importPhoto } from '../../stores/importPhoto';
 import type { Recipe } from '../../types/edit';
 import type { Item, Photo } from '../../types/item';
 import type { ExportSettings } from '../../types/preferences';
-import { createDefaultPreferences, getDefaultTemplate } from '../../utils/defaultPreferences';
-import { createItem } from '../../utils/item';
+import { createDefaultPreferences } from '../../utils/defaultPreferences';
 import { setPhotoEdit } from '../../utils/itemPhotos';
+import { buildItem } from './buildItem';
+import { createDataUri } from './device';
 import { createMemoryKeyValueStore } from './memoryStorage';
 import { createNodePhotoDecoder } from './photoDecoder';
 import { loadSkia } from './skia';
@@ -26,10 +27,6 @@ export const SMALL_EXPORT_SETTINGS: ExportSettings = {
   ratio: '3:4',
   longEdge: 1080,
 };
-
-export function createDataUri(bytes: Buffer): string {
-  return `data:application/octet-stream;base64,${bytes.toString('base64')}`;
-}
 
 /** A JPEG that `SMALL_EXPORT_SETTINGS` exports without resampling, which keeps tests fast. */
 export async function createSolidPhotoUri(): Promise<string> {
@@ -84,7 +81,7 @@ export async function createPackEnvironment(fileStore: FileStore, photoDecoder?:
 
   /** Imports `sourceUris` into the slots of the default template, in order. */
   async function addItem(patch: Partial<Item>, sourceUris: string[] = []): Promise<Item> {
-    const item = { ...createItem(getDefaultTemplate(), 'cm'), ...patch };
+    const item = buildItem(patch);
     await itemStore.getState().addItem(item);
     for (const [index, sourceUri] of sourceUris.entries()) {
       await importPhoto(services, itemStore, {

@@ -1,11 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { DevSwitches } from '../../dev/devSwitches';
-import { getButton, getField, openApp, openTab, setDevSwitches } from './app';
-
-export function getHeading(page: Page, name: string): Locator {
-  return page.getByRole('heading', { name, exact: true });
-}
+import { getButton, getField, getHeading, openApp, openTab, setDevSwitches } from './app';
 
 export function getPaywall(page: Page): Locator {
   return getHeading(page, 'Swingtag Pro');

@@ -42,7 +42,7 @@ function applyEdits(updates: RecipeUpdate[], recipe = DEFAULT_RECIPE): EditHisto
   return updates.reduce(applyEdit, createHistory(recipe, CUTOUT_PADDING));
 }
 
-test('any edits followed by as many undos give back the starting recipe', () => {
+test('any edits followed by as many undos restore the starting recipe', () => {
   fc.assert(
     fc.property(adjustmentsArbitrary, updatesArbitrary, (adjustments, updates) => {
       const history = applyEdits(updates, { adjustments, strokes: [] });
@@ -51,7 +51,7 @@ test('any edits followed by as many undos give back the starting recipe', () => 
   );
 });
 
-test('as many redos as undos give back the edited recipe', () => {
+test('as many redos as undos restore the edited recipe', () => {
   fc.assert(
     fc.property(updatesArbitrary, (updates) => {
       const history = applyEdits(updates);

@@ -26,58 +26,60 @@ function createFixture(keyValueStore = createMemoryKeyValueStore()) {
 
 async function createSubscribedFixture() {
   const fixture = createFixture();
-  await fixture.getState().purchase('monthly');
+  await fixture.getState().purchasePlan('monthly');
   return fixture;
 }
 
-test('a subscriber stays one after a restart while the store is unreachable', async () => {
+test('isPro persists after a restart while the store is unreachable', async () => {
   const { keyValueStore } = await createSubscribedFixture();
   const { billing, getState } = createFixture(keyValueStore);
   billing.getEntitlement.mockRejectedValue(new Error('offline'));
-  await getState().refresh();
+  await getState().refreshEntitlement();
   expect(getState().entitlement).toEqual(PRO);
 });
 
 test('a refresh ends a lapsed subscription', async () => {
   const { getState } = await createSubscribedFixture();
-  await getState().refresh();
+  await getState().refreshEntitlement();
   expect(getState().entitlement).toEqual(FREE);
 });
 
 test('a failed restore rejects with storeUnavailable and changes nothing', async () => {
   const { billing, getState } = await createSubscribedFixture();
   billing.restore.mockRejectedValue(new Error('offline'));
-  await expect(getState().restore()).rejects.toMatchObject({ code: 'storeUnavailable' });
+  await expect(getState().restorePurchases()).rejects.toMatchObject({ code: 'storeUnavailable' });
   expect(getState().entitlement).toEqual(PRO);
 });
 
 test('a refresh that started before a purchase does not undo it', async () => {
   const { billing, getState } = createFixture();
   billing.getEntitlement.mockImplementation(async () => {
-    await getState().purchase('monthly');
+    await getState().purchasePlan('monthly');
     return FREE;
   });
-  await getState().refresh();
+  await getState().refreshEntitlement();
   expect(getState().entitlement).toEqual(PRO);
 });
 
 test('a second purchase joins the one in flight', async () => {
   const { billing, getState } = createFixture();
-  await Promise.all([getState().purchase('monthly'), getState().purchase('yearly')]);
+  await Promise.all([getState().purchasePlan('monthly'), getState().purchasePlan('yearly')]);
   expect(billing.purchase).toHaveBeenCalledExactlyOnceWith('monthly');
 });
 
 test('a purchase can be retried after a failure', async () => {
   const { billing, getState } = createFixture();
   billing.purchase.mockRejectedValueOnce(new Error('offline'));
-  await expect(getState().purchase('monthly')).rejects.toMatchObject({ code: 'storeUnavailable' });
-  await getState().purchase('monthly');
+  await expect(getState().purchasePlan('monthly')).rejects.toMatchObject({
+    code: 'storeUnavailable',
+  });
+  await getState().purchasePlan('monthly');
   expect(getState().entitlement).toEqual(PRO);
 });
 
 test('a purchase is granted when the cache cannot be written', async () => {
   const { keyValueStore, getState } = createFixture();
   vi.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('disk full'));
-  await getState().purchase('monthly');
+  await getState().purchasePlan('monthly');
   expect(getState().entitlement).toEqual(PRO);
 });

@@ -4,12 +4,9 @@ import { expect, test } from 'vitest';
 import { encodePackImage, listPackImages } from '../../services/pack/packImages';
 import { createPackSource } from '../../services/pack/packSource';
 import { EXPORT_LONG_EDGES } from '../../types/preferences';
+import { createDataUri } from '../support/device';
 import { createMemoryFileStore } from '../support/memoryStorage';
-import {
-  createDataUri,
-  createPackEnvironment,
-  SMALL_EXPORT_SETTINGS,
-} from '../support/packEnvironment';
+import { createPackEnvironment, SMALL_EXPORT_SETTINGS } from '../support/packEnvironment';
 
 const PHOTO_SIZE = { width: 3024, height: 4032 };
 /** In photo pixels, one per horizontal band. They lie around each export's own pixel pitch. */

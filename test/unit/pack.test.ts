@@ -16,10 +16,10 @@ import type { Item } from '../../types/item';
 import type { ExportSettings } from '../../types/preferences';
 import { addStroke, DEFAULT_RECIPE } from '../../utils/edit';
 import { getExportSize } from '../../utils/exportSettings';
+import { createDataUri } from '../support/device';
 import { readZip } from '../support/exportPack';
 import { createMemoryFileStore, type MemoryFileStore } from '../support/memoryStorage';
 import {
-  createDataUri,
   createPackEnvironment,
   createSolidPhotoUri,
   type PackEnvironment,

@@ -6,12 +6,13 @@ import { ImageFormat } from '../../imaging/skiaEnums';
 import { getItemFilePath, STAGING_DIRECTORY } from '../../services/paths';
 import { loadRecipe } from '../../services/photos/loadPhoto';
 import { type RenderOptions, renderPhoto } from '../../services/photos/renderPhoto';
-import { stageEdit } from '../../services/photos/saveEdit';
+import { stageEdit } from '../../services/photos/stageEdit';
 import { ensureThumbnail } from '../../services/photos/thumbnail';
 import type { Adjustments, Recipe, Stroke } from '../../types/edit';
 import { addStroke, adjustRecipe, applyCutout, DEFAULT_RECIPE } from '../../utils/edit';
+import { createDataUri } from '../support/device';
 import { createMemoryFileStore } from '../support/memoryStorage';
-import { createDataUri, createPackEnvironment } from '../support/packEnvironment';
+import { createPackEnvironment } from '../support/packEnvironment';
 import {
   comparePixels,
   decodePixels,

@@ -5,7 +5,11 @@ import { ListRow } from '../../../components/ListRow';
 import { useBackupHistory } from '../../../hooks/useBackupHistory';
 import { useBackupSize } from '../../../hooks/useBackupSize';
 import type { Item } from '../../../types/item';
-import { describeContents, formatBackupDate, formatByteCount } from '../../../utils/describeBackup';
+import {
+  describeBackupContents,
+  formatBackupDate,
+  formatByteCount,
+} from '../../../utils/describeBackup';
 
 interface BackupStatusProps {
   items: ReadonlyMap<string, Item>;
@@ -29,7 +33,7 @@ export const BackupStatus = ({ items }: BackupStatusProps) => {
       <ListRow
         label={t('backup.status.size')}
         value={sizeBytes === undefined ? t('backup.status.measuring') : formatByteCount(sizeBytes)}
-        description={describeContents([...items.values()])}
+        description={describeBackupContents([...items.values()])}
       />
     </ListGroup>
   );

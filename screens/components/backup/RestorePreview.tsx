@@ -12,7 +12,7 @@ import { FREE_ACTIVE_ITEM_LIMIT } from '../../../constants/limits';
 import { useRestorePurchases } from '../../../hooks/useRestorePurchases';
 import type { OpenedBackup } from '../../../services/backup/openBackup';
 import { RESTORE_MODES, type RestoreMode } from '../../../types/backup';
-import { describeContents, formatBackupDate } from '../../../utils/describeBackup';
+import { describeBackupContents, formatBackupDate } from '../../../utils/describeBackup';
 import type { RestorePlan } from '../../../utils/restorePlan';
 
 const COUNT_NAMES = {
@@ -34,7 +34,7 @@ export const RestorePreview = ({ backup, plan, mode, onModeChange }: RestorePrev
 
   return (
     <ScreenScrollView>
-      <Card title={describeContents(backup.manifest.items)}>
+      <Card title={describeBackupContents(backup.manifest.items)}>
         <AppText variant="secondary" color="textSecondary">
           {t('backup.restore.createdAt', { date: formatBackupDate(backup.manifest.createdAt) })}
         </AppText>
@@ -57,7 +57,7 @@ export const RestorePreview = ({ backup, plan, mode, onModeChange }: RestorePrev
         >
           <Button
             variant="secondary"
-            label={t('backup.restore.restorePurchases')}
+            label={t('billing.restore.action')}
             onPress={restorePurchases}
             isBusy={isRestoring}
             isCompact
@@ -69,7 +69,7 @@ export const RestorePreview = ({ backup, plan, mode, onModeChange }: RestorePrev
           <ListRow
             key={name}
             label={t(`backup.restore.counts.${name}`)}
-            value={t('backup.itemCount', { count: counts[name] })}
+            value={t('common.itemCount', { count: counts[name] })}
             isDestructive={name === 'removed' && counts.removed > 0}
           />
         ))}

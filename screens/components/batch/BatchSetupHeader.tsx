@@ -6,8 +6,8 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ExpandableRow } from '../../../components/ExpandableRow';
 import { ExportOptions } from '../../../components/ExportOptions';
+import { ItemStatusTabs } from '../../../components/ItemStatusTabs';
 import { ListGroup } from '../../../components/ListGroup';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { MAX_BATCH_ITEMS, MIN_BATCH_ITEMS } from '../../../constants/batch';
 import { SPACING } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -60,16 +60,7 @@ export const BatchSetupHeader = ({
         />
       )}
       {selection.hasArchivedItems && (
-        <SegmentedControl
-          kind="tabs"
-          label={t('rail.tabsLabel')}
-          options={[
-            { value: 'active', label: t('rail.tabs.active') },
-            { value: 'archived', label: t('rail.tabs.archived') },
-          ]}
-          value={selection.visibleStatus}
-          onChange={selection.setVisibleStatus}
-        />
+        <ItemStatusTabs value={selection.visibleStatus} onChange={selection.setVisibleStatus} />
       )}
       <View style={styles.countRow}>
         <AppText variant="label" color="textSecondary" style={styles.count}>

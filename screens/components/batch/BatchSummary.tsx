@@ -60,7 +60,7 @@ export const BatchSummary = ({ run }: BatchSummaryProps) => {
             {heading}
           </SummaryText>
           <SummaryText variant="label" color="textSecondary">
-            {t('batch.percentage', { percentage: Math.floor(run.progress * 100) })}
+            {t('common.percentage', { value: Math.floor(run.progress * 100) })}
           </SummaryText>
         </View>
         <ProgressBar label={t('batch.progressLabel')} progress={run.progress} color="success" />

@@ -10,6 +10,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING, type Theme } from '../../../constan
 import { useThemedStyles } from '../../../contexts/ThemeContext';
 import type { CameraOverlay } from '../../../hooks/useCameraOverlay';
 import { useCameraSettings } from '../../../hooks/useCameraSettings';
+import { MAX_OVERLAY_OPACITY, MIN_OVERLAY_OPACITY } from '../../../types/preferences';
 
 interface OverlayBarProps {
   overlay: CameraOverlay;
@@ -54,12 +55,10 @@ export const OverlayBar = ({ overlay }: OverlayBarProps) => {
         <Slider
           label={t('camera.overlay.opacity')}
           value={cameraSettings.overlayOpacity}
-          minimum={0.2}
-          maximum={0.6}
+          minimum={MIN_OVERLAY_OPACITY}
+          maximum={MAX_OVERLAY_OPACITY}
           step={0.05}
-          formatValue={(value) =>
-            t('camera.overlay.percentage', { value: Math.round(value * 100) })
-          }
+          formatValue={(value) => t('common.percentage', { value: Math.round(value * 100) })}
           onDrag={(value) => {
             'worklet';
             opacity.set(value);

@@ -1,17 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { SPACING } from '../../../constants/theme';
-import { useStores } from '../../../contexts/AppContext';
-import {
-  getOverlayCaption,
-  listOverlayPhotos,
-  type OverlayPhoto,
-} from '../../../utils/overlayPhotos';
+import { useOverlayPhotos } from '../../../hooks/useOverlayPhotos';
+import { getOverlayCaption, type OverlayPhoto } from '../../../utils/overlayPhotos';
 import { PHOTO_TILE_COLUMN_COUNT, PhotoTile } from './PhotoTile';
 
 interface OverlayPhotoGridProps {
@@ -21,9 +15,7 @@ interface OverlayPhotoGridProps {
 
 export const OverlayPhotoGrid = ({ onChoose, onClose }: OverlayPhotoGridProps) => {
   const { t } = useTranslation();
-  const { itemStore } = useStores();
-  const items = useStore(itemStore, (state) => state.items);
-  const overlayPhotos = useMemo(() => listOverlayPhotos(items.values()), [items]);
+  const overlayPhotos = useOverlayPhotos();
 
   if (overlayPhotos.length === 0) {
     return (

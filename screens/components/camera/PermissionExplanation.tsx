@@ -6,8 +6,6 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme';
-import { useServices } from '../../../contexts/AppContext';
-import { useFeedback } from '../../../hooks/useFeedback';
 import { CameraLayout } from './CameraLayout';
 
 const BENEFIT_KEYS = ['checklistBenefit', 'framingBenefit'] as const;
@@ -17,6 +15,7 @@ interface PermissionExplanationProps {
   /** Whether the system's own prompt has not been answered yet. */
   isUndetermined: boolean;
   onRequestPermission: () => void;
+  onOpenSettings: () => void;
   onImport: () => void;
 }
 
@@ -24,11 +23,10 @@ export const PermissionExplanation = ({
   slotName,
   isUndetermined,
   onRequestPermission,
+  onOpenSettings,
   onImport,
 }: PermissionExplanationProps) => {
   const { t } = useTranslation();
-  const { systemLinks } = useServices();
-  const { showError } = useFeedback();
 
   const buttons = (
     <>
@@ -38,7 +36,7 @@ export const PermissionExplanation = ({
       <Button
         variant={isUndetermined ? 'secondary' : 'primary'}
         label={t('common.openSettings')}
-        onPress={() => void systemLinks.openAppSettings().catch(showError)}
+        onPress={onOpenSettings}
       />
       <Button variant="secondary" label={t('camera.import')} onPress={onImport} />
     </>

@@ -55,7 +55,7 @@ export const Viewfinder = ({
 
   return (
     <View
-      style={styles.stage}
+      style={styles.container}
       onLayout={({ nativeEvent: { layout } }) =>
         setFrameWidth(Math.min(layout.width, layout.height * VIEWFINDER_ASPECT_RATIO))
       }
@@ -90,7 +90,7 @@ export const Viewfinder = ({
 };
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   frame: { position: 'absolute', aspectRatio: VIEWFINDER_ASPECT_RATIO, overflow: 'hidden' },
   preview: { flex: 1 },
   controlScrim: {

@@ -1,11 +1,9 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { SPACING } from '../../../constants/theme';
 import { usePackImages } from '../../../hooks/usePackImages';
-import { createPackSource } from '../../../services/pack/packSource';
 import type { Item } from '../../../types/item';
 import type { ExportSettings } from '../../../types/preferences';
 import { getExportSize } from '../../../utils/exportSettings';
@@ -18,14 +16,13 @@ interface PackPreviewCardProps {
 
 export const PackPreviewCard = ({ item, settings }: PackPreviewCardProps) => {
   const { t } = useTranslation();
-  const source = useMemo(() => createPackSource(item), [item]);
-  const images = usePackImages(source, settings);
+  const images = usePackImages(item, settings);
   const { width, height } = getExportSize(settings.ratio, settings.longEdge);
 
   return (
     <Card
       title={t('export.preview.title')}
-      detail={t('export.preview.summary', { count: source.shots.length, width, height })}
+      detail={t('export.preview.summary', { count: item.selectedPhotoIds.length, width, height })}
     >
       <ScrollView horizontal tabIndex={0} style={styles.strip} contentContainerStyle={styles.tiles}>
         {images.map((image) => (

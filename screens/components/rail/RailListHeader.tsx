@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
+import { ItemStatusTabs } from '../../../components/ItemStatusTabs';
 import { Notice } from '../../../components/Notice';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TextField } from '../../../components/TextField';
 import { FREE_ACTIVE_ITEM_LIMIT } from '../../../constants/limits';
 import { SPACING } from '../../../constants/theme';
@@ -13,8 +13,6 @@ import { useIsPro } from '../../../hooks/useIsPro';
 import type { Rail } from '../../../hooks/useRail';
 import { BackupReminder } from '../backup/BackupReminder';
 import { RecordNotices } from '../backup/RecordNotices';
-
-const TABS = ['active', 'archived'] as const;
 
 interface RailListHeaderProps {
   rail: Rail;
@@ -30,13 +28,7 @@ export const RailListHeader = ({ rail }: RailListHeaderProps) => {
 
   return (
     <View style={styles.header}>
-      <SegmentedControl
-        kind="tabs"
-        label={t('rail.tabsLabel')}
-        options={TABS.map((tab) => ({ value: tab, label: t(`rail.tabs.${tab}`) }))}
-        value={rail.tab}
-        onChange={rail.setTab}
-      />
+      <ItemStatusTabs value={rail.tab} onChange={rail.setTab} />
       {rail.totalCount > 0 && (
         <TextField
           label={t('rail.search')}
@@ -60,7 +52,7 @@ export const RailListHeader = ({ rail }: RailListHeaderProps) => {
       )}
       <View style={styles.countRow}>
         <AppText variant="label" color="textSecondary" style={styles.count}>
-          {isLoaded && t('rail.itemCount', { count: rail.visibleItems.length })}
+          {isLoaded && t('common.itemCount', { count: rail.visibleItems.length })}
         </AppText>
         {isCapVisible && (
           <>

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { UnitPicker } from '../../../components/UnitPicker';
 import { SPACING } from '../../../constants/theme';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useSettings } from '../../../hooks/useSettings';
-import { UNITS } from '../../../types/facts';
 
 export const DefaultsGroup = () => {
   const { t } = useTranslation();
@@ -18,9 +17,8 @@ export const DefaultsGroup = () => {
     <ListGroup title={t('settings.defaults.title')}>
       <View>
         <ListRow icon="tape-measure" label={t('settings.defaults.unit')} />
-        <SegmentedControl
+        <UnitPicker
           label={t('settings.defaults.unit')}
-          options={UNITS.map((unit) => ({ value: unit, label: t(`facts.unitNames.${unit}`) }))}
           value={settings.unit}
           onChange={(unit) => updateSettings({ unit })}
           style={styles.units}

@@ -11,7 +11,7 @@ import { enqueueWork } from '../workQueue';
 import { COMMIT_MARKERS_DIRECTORY } from './layout';
 
 /** What the last run left behind. */
-export interface Leftovers {
+export interface StaleFiles {
   temporaryPaths: FilePath[];
   /** Whether it stopped during a change, which can orphan a photo's derived files. */
   wasInterrupted: boolean;
@@ -23,7 +23,7 @@ async function listPaths(fileStore: FileStore, directory: FilePath): Promise<Fil
 }
 
 /** Must run before the journal is replayed and before this run creates temporary files. */
-export async function findLeftovers(fileStore: FileStore): Promise<Leftovers> {
+export async function findStaleFiles(fileStore: FileStore): Promise<StaleFiles> {
   const [stagingPaths, temporaryPaths, markerPaths] = await Promise.all([
     listPaths(fileStore, STAGING_DIRECTORY),
     listPaths(fileStore, TEMPORARY_DIRECTORY),
@@ -35,9 +35,9 @@ export async function findLeftovers(fileStore: FileStore): Promise<Leftovers> {
   };
 }
 
-export async function sweepLeftovers(
+export async function removeStaleFiles(
   fileStore: FileStore,
-  { temporaryPaths, wasInterrupted }: Leftovers,
+  { temporaryPaths, wasInterrupted }: StaleFiles,
   getItem: (itemId: string) => Item | undefined,
 ) {
   await discardPaths(fileStore, temporaryPaths);
