@@ -3,7 +3,7 @@ import type { ItemSeed } from './seedItems';
 /** Two active items, which leaves room for a third under the free cap, and one archived item. */
 export const SAMPLE_ITEMS: ItemSeed[] = [
   {
-    title: 'Striped cotton T-shirt',
+    title: 'Navy striped cotton top',
     photoCount: 4,
     garment: { shape: 'shirt', fabricColor: '#1F3A68', stripeColor: '#F2EEE4' },
     facts: {
