@@ -2,7 +2,7 @@ import { configure, Reader } from '@zip.js/zip.js/index-native.js';
 
 import type { FileReadHandle } from '../interfaces';
 
-const CHUNK_SIZE_BYTES = 512 * 1024;
+const CHUNK_SIZE_BYTES = 1024 * 1024;
 /** zip.js reads the central directory whole. This fits the largest backup's. */
 const MAX_READ_BYTES = 64_000_000;
 
