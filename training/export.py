@@ -26,6 +26,15 @@ PARITY_PHOTO_COUNT = 16
 MAX_MEAN_DIFFERENCE = 0.05
 # Scales the presence logit so that its sigmoid acts as a gate instead of dimming the mask.
 PRESENCE_GAIN = 16
+# Chosen on the validation split. It is above zero because training batches are mostly garments.
+PRESENCE_THRESHOLD = 6.0
+
+
+def clamp_to_neighbourhood(refined: Tensor, coarse: Tensor) -> Tensor:
+    """Bound `refined` by the nearby `coarse` logits: edges may move, but no hole can open."""
+    upper_bound = resize_features(functional.max_pool2d(coarse, 3, 1, 1), INPUT_SIZE)
+    lower_bound = resize_features(-functional.max_pool2d(-coarse, 3, 1, 1), INPUT_SIZE)
+    return torch.minimum(torch.maximum(refined, lower_bound), upper_bound)
 
 
 class CutoutModel(nn.Module):
@@ -39,8 +48,9 @@ class CutoutModel(nn.Module):
     def forward(self, rgba: Tensor) -> Tensor:
         images = (rgba[..., :3] * (2 / 255) - 1).permute(0, 3, 1, 2)
         coarse = self.coarse(functional.avg_pool2d(images, INPUT_SIZE // COARSE_SIZE))
-        logits = self.refiner(images, resize_features(coarse.mask, INPUT_SIZE))
-        gate = torch.sigmoid(coarse.presence * PRESENCE_GAIN) * 255
+        refined = self.refiner(images, resize_features(coarse.mask, INPUT_SIZE))
+        logits = clamp_to_neighbourhood(refined, coarse.mask)
+        gate = torch.sigmoid((coarse.presence - PRESENCE_THRESHOLD) * PRESENCE_GAIN) * 255
         return (logits.sigmoid() * gate).permute(0, 2, 3, 1)
 
 

@@ -17,7 +17,7 @@ const UNCERTAINTY_MARGIN = 90;
 const MIN_COVERAGE = 0.01;
 const MAX_COVERAGE = 0.97;
 /** Fractions of the garment's area. */
-const MAX_UNCERTAIN_FRACTION = 0.6;
+const MAX_UNCERTAIN_FRACTION = 0.5;
 const MIN_COMPONENT_FRACTION = 0.1;
 
 function binarizePrediction(prediction: MaskGrid): { mask: MaskGrid; uncertainArea: number } {

@@ -98,6 +98,22 @@ describe('the segmenter', () => {
     expect([getAlphaAt(alpha, 300, 300), getAlphaAt(alpha, 300, 600)]).toEqual([255, 255]);
   });
 
+  it('opens no holes in high-contrast stripes', async () => {
+    const decoration =
+      '<path d="M300 0 V800" stroke="#eee" stroke-width="600" stroke-dasharray="12 14"/>';
+
+    const alpha = await segmentScene({
+      outline: GARMENT_OUTLINES.sweater,
+      color: '#222',
+      decoration,
+    });
+
+    const body = await sharp(alpha, { raw: { width: MASK_WIDTH, height: 2048, channels: 1 } })
+      .extract({ left: 460, top: 480, width: 616, height: 1100 })
+      .toBuffer();
+    expect(new Set(body)).toEqual(new Set([255]));
+  });
+
   it('keeps thin straps', async () => {
     const alpha = await segmentScene({ outline: GARMENT_OUTLINES.camisole, color: '#7c1f3a' });
 
