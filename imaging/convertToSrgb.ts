@@ -2,6 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../types/skia';
 import type { ColorProfile } from './colorProfile';
+import { compileShader } from './drawing';
 import { getImageSize, renderImage } from './images';
 import { FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
@@ -35,10 +36,7 @@ export function convertToSrgb(
   profile: ColorProfile,
 ): SkImage {
   return renderImage(skia, getImageSize(untaggedImage), (canvas, track) => {
-    const effect = skia.RuntimeEffect.Make(CONVERSION_SHADER);
-    if (!effect) {
-      throw new Error('RuntimeEffect.Make failed to compile CONVERSION_SHADER');
-    }
+    const effect = compileShader({ skia, track }, CONVERSION_SHADER);
     const { g, a, b, c, d, e, f } = profile.transferFunction;
     const uniforms = [...profile.rgbToXyz, g, a, b, c, d, e, f];
     const imageShader = untaggedImage.makeShaderOptions(
@@ -48,7 +46,7 @@ export function convertToSrgb(
       MipmapMode.None,
     );
     const paint = track(skia.Paint());
-    paint.setShader(track(track(effect).makeShaderWithChildren(uniforms, [track(imageShader)])));
+    paint.setShader(track(effect.makeShaderWithChildren(uniforms, [track(imageShader)])));
     canvas.drawPaint(paint);
   });
 }

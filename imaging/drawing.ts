@@ -1,4 +1,10 @@
-import type { SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
+import type {
+  SkCanvas,
+  SkImage,
+  SkPaint,
+  SkRuntimeEffect,
+  SkShader,
+} from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../types/skia';
 import type { Track } from './disposal';
@@ -10,6 +16,16 @@ export interface DrawContext {
   skia: SkiaApi;
   canvas: SkCanvas;
   track: Track;
+}
+
+export type SkiaContext = Omit<DrawContext, 'canvas'>;
+
+export function compileShader({ skia, track }: SkiaContext, source: string): SkRuntimeEffect {
+  const effect = skia.RuntimeEffect.Make(source);
+  if (!effect) {
+    throw new Error(`RuntimeEffect.Make failed: source=${source}`);
+  }
+  return track(effect);
 }
 
 export function createColorPaint({ skia, track }: DrawContext, hex: string, opacity = 1): SkPaint {

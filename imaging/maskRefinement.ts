@@ -1,15 +1,10 @@
-import type {
-  SkCanvas,
-  SkImage,
-  SkPath,
-  SkRuntimeEffect,
-  SkShader,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPath, SkShader } from '@shopify/react-native-skia';
 
 import type { Size } from '../types/geometry';
 import type { SkiaApi } from '../types/skia';
 import { yieldToEventLoop } from '../utils/scheduling';
-import { type Track, withAsyncDisposal } from './disposal';
+import { withAsyncDisposal } from './disposal';
+import { compileShader, type SkiaContext } from './drawing';
 import { renderImage } from './images';
 import {
   GUIDED_EDGE_SHADER,
@@ -43,22 +38,9 @@ export interface RefinementInput {
   selection: MaskGrid;
 }
 
-interface DrawingContext {
-  skia: SkiaApi;
-  track: Track;
-}
-
-function compileShader({ skia, track }: DrawingContext, source: string): SkRuntimeEffect {
-  const effect = skia.RuntimeEffect.Make(source);
-  if (!effect) {
-    throw new Error(`RuntimeEffect.Make failed: source=${source}`);
-  }
-  return track(effect);
-}
-
 /** Stretches `image` over `grid`, so that every shader works in cell coordinates. */
 function createCellShader(
-  { skia, track }: DrawingContext,
+  { skia, track }: SkiaContext,
   image: SkImage,
   grid: Size,
   filter: keyof typeof FilterMode,
@@ -69,7 +51,7 @@ function createCellShader(
   return track(image.makeShaderOptions(Clamp, Clamp, FilterMode[filter], MipmapMode.None, matrix));
 }
 
-function createRunsPath({ skia, track }: DrawingContext, runs: readonly Run[]): SkPath {
+function createRunsPath({ skia, track }: SkiaContext, runs: readonly Run[]): SkPath {
   const builder = track(skia.PathBuilder.Make());
   for (const { row, start, end } of runs) {
     builder.addRect({ x: start, y: row, width: end - start, height: 1 });
@@ -78,7 +60,7 @@ function createRunsPath({ skia, track }: DrawingContext, runs: readonly Run[]): 
 }
 
 function fillPath(
-  { skia, track }: DrawingContext,
+  { skia, track }: SkiaContext,
   canvas: SkCanvas,
   path: SkPath,
   shader?: SkShader,
@@ -93,7 +75,7 @@ function fillPath(
 
 /** Binary, except beside the outline, where the prediction holds the edge's sub-cell position. */
 function createMaskImage(
-  { skia, track }: DrawingContext,
+  { skia, track }: SkiaContext,
   { prediction, selection }: RefinementInput,
 ): SkImage {
   const { width, height } = selection;
@@ -111,7 +93,7 @@ function createMaskImage(
 
 /** Renders `shader` along the outline, at one pixel for each `cellsPerPixel` cells. */
 function rasterizeAlongOutline(
-  context: DrawingContext,
+  context: SkiaContext,
   selection: MaskGrid,
   shader: SkShader,
   cellsPerPixel: number,
@@ -125,10 +107,7 @@ function rasterizeAlongOutline(
   return createCellShader(context, context.track(image), selection, 'Linear');
 }
 
-async function createEdgeShader(
-  context: DrawingContext,
-  input: RefinementInput,
-): Promise<SkShader> {
+async function createEdgeShader(context: SkiaContext, input: RefinementInput): Promise<SkShader> {
   const { selection } = input;
   const photo = createCellShader(context, input.photo, selection, 'Linear');
   const smallPhoto = createCellShader(context, input.smallPhoto, selection, 'Nearest');
