@@ -189,3 +189,17 @@ test('Original backgrounds exports a cut-out photo as it was shot', async ({ pag
   expect(await readRgb(expectedImage, 0, 0)).not.toEqual([255, 255, 255]);
   expect(files.get('01_front.png')!.equals(expectedImage)).toBe(true);
 });
+
+test('going back during an export asks first', async ({ page }) => {
+  await openExportTab(page, 1);
+  await page.evaluate(() => {
+    window.swingtagDev.services.photoLibrary.savePhoto = () => new Promise(() => undefined);
+  });
+  await getButton(page, 'Save to Photos').click();
+  await page.getByRole('progressbar', { name: 'Saving to Photos' }).waitFor();
+
+  // Like the system's back gesture, this event passes under the progress overlay.
+  await getButton(page, 'Back').dispatchEvent('click');
+
+  await expect(page.getByRole('dialog')).toContainText('Stop and leave?');
+});
