@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, type Theme, TITLE_FONT_SCALE } from '../constants/theme';
+import { RADIUS, SPACING, type Theme } from '../constants/theme';
 import { useThemedStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { CenteredHeading } from './CenteredHeading';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 
@@ -19,15 +20,7 @@ export const EmptyState = ({ icon, title, message, action }: EmptyStateProps) =>
   return (
     <View style={styles.panel}>
       <IconDisc icon={icon} />
-      <AppText
-        role="heading"
-        aria-level={2}
-        variant="title"
-        maxFontSizeMultiplier={TITLE_FONT_SCALE}
-        isCentered
-      >
-        {title}
-      </AppText>
+      <CenteredHeading title={title} />
       <AppText color="textSecondary" isCentered style={styles.message}>
         {message}
       </AppText>

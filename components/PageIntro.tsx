@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TITLE_FONT_SCALE } from '../constants/theme';
 import { AppText } from './AppText';
+import { CenteredHeading } from './CenteredHeading';
 
 interface PageIntroProps {
   title: string;
@@ -10,15 +11,7 @@ interface PageIntroProps {
 
 export const PageIntro = ({ title, message }: PageIntroProps) => (
   <View style={styles.intro}>
-    <AppText
-      role="heading"
-      aria-level={2}
-      variant="title"
-      maxFontSizeMultiplier={TITLE_FONT_SCALE}
-      isCentered
-    >
-      {title}
-    </AppText>
+    <CenteredHeading title={title} />
     <AppText color="textSecondary" maxFontSizeMultiplier={TITLE_FONT_SCALE} isCentered>
       {message}
     </AppText>

@@ -56,7 +56,7 @@ export function usePhotoImport(
     }
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    // A cancelled import finishes its current file, by when another import may own the state.
+    // A cancelled import rejects only after its decode, when another import may own the state.
     const setStateUnlessCancelled = (nextState: ImportState) => {
       if (!signal.aborted) {
         setState(nextState);

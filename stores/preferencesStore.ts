@@ -7,9 +7,9 @@ import type { SaveStore } from './saveStore';
 
 interface PreferencesState {
   preferences: Preferences;
-  /** What `load` found; undefined until it has run. */
+  /** What `loadPreferences` found; undefined until it has run. */
   recordStatus: RecordStatus | undefined;
-  /** Called by the item store's `load`, after the journal has been replayed. */
+  /** Called by the item store, after the journal has been replayed. */
   loadPreferences(): Promise<void>;
   updatePreferences(update: (preferences: Preferences) => Preferences): void;
 }
@@ -32,7 +32,7 @@ export function createPreferencesStore(
 
     updatePreferences(update) {
       set({ preferences: update(get().preferences) });
-      // Saving before `load` would replace the stored templates and presets with the defaults.
+      // Saving before the load would replace the stored templates and presets with the defaults.
       const { recordStatus } = get();
       if (recordStatus !== undefined && recordStatus !== 'newer') {
         saveStore.getState().scheduleSave(PREFERENCES_LOCATION, () => get().preferences);
