@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
+import type { ImageInfo, SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
 
 import { AppError } from '../types/errors';
 import type { Size } from '../types/geometry';
@@ -22,6 +22,17 @@ export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
   });
   if (!image) {
     throw new AppError('damagedPhoto');
+  }
+  return image;
+}
+
+/** `pixels` must fill its buffer, with no padding between rows. The caller disposes the result. */
+export function createImage(skia: SkiaApi, info: ImageInfo, pixels: Uint8Array): SkImage {
+  const image = withDisposal((track) =>
+    skia.Image.MakeImage(info, track(skia.Data.fromBytes(pixels)), pixels.length / info.height),
+  );
+  if (!image) {
+    throw new Error(`Image.MakeImage failed: info=${JSON.stringify(info)}`);
   }
   return image;
 }

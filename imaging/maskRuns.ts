@@ -1,4 +1,4 @@
-import type { Size } from '../types/geometry';
+import type { Rect, Size } from '../types/geometry';
 
 /** A low-resolution mask with one byte per cell, in row-major order. */
 export interface MaskGrid extends Size {
@@ -42,6 +42,18 @@ export function findRuns(grid: MaskGrid, value: typeof TRANSPARENT | typeof OPAQ
     }
   }
   return runs;
+}
+
+/** Maps `runs` to rectangles of whole pixels, which neither overlap nor leave gaps between them. */
+export function scaleRuns(runs: readonly Run[], source: Size, target: Size): Rect[] {
+  const scaleX = (x: number) => Math.round((x * target.width) / source.width);
+  const scaleY = (y: number) => Math.round((y * target.height) / source.height);
+  return runs.map(({ row, start, end }) => ({
+    x: scaleX(start),
+    y: scaleY(row),
+    width: scaleX(end) - scaleX(start),
+    height: scaleY(row + 1) - scaleY(row),
+  }));
 }
 
 /** Groups `runs` into 8-connected components. */

@@ -55,3 +55,12 @@ export function fitRect(size: Size, bounds: Rect): Rect {
   const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
   return createCenteredRect(getCenter(bounds), scaleSize(size, scale));
 }
+
+/** `rect` must have whole coordinates. */
+export function forEachPixel(rect: Rect, visit: (x: number, y: number) => void): void {
+  for (let y = rect.y; y < rect.y + rect.height; y++) {
+    for (let x = rect.x; x < rect.x + rect.width; x++) {
+      visit(x, y);
+    }
+  }
+}

@@ -3,7 +3,8 @@ import type * as Skia from '@shopify/react-native-skia';
 // The library's root module needs React Native, so code that also runs in Node cannot import its
 // enums as values. Each annotation makes the compiler check the numbers against the library.
 
-export const AlphaType: Pick<typeof Skia.AlphaType, 'Premul' | 'Unpremul'> = {
+export const AlphaType: Pick<typeof Skia.AlphaType, 'Opaque' | 'Premul' | 'Unpremul'> = {
+  Opaque: 1,
   Premul: 2,
   Unpremul: 3,
 };
@@ -18,9 +19,10 @@ export const ClipOp: Pick<typeof Skia.ClipOp, 'Difference' | 'Intersect'> = {
   Intersect: 1,
 };
 
-export const ColorType: Pick<typeof Skia.ColorType, 'Alpha_8' | 'RGBA_8888'> = {
-  Alpha_8: 1,
+export const ColorType: Pick<typeof Skia.ColorType, 'RGBA_8888' | 'Gray_8' | 'RGBA_F32'> = {
   RGBA_8888: 4,
+  Gray_8: 14,
+  RGBA_F32: 18,
 };
 
 export const FilterMode: Pick<typeof Skia.FilterMode, 'Nearest' | 'Linear'> = {

@@ -2,10 +2,11 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { withAsyncDisposal } from '../../imaging/disposal';
 import { getImageSize, readRgbaPixels, renderImage } from '../../imaging/images';
+import { encodeMaskPng } from '../../imaging/maskPng';
 import { refineMask } from '../../imaging/maskRefinement';
 import type { MaskGrid } from '../../imaging/maskRuns';
 import { scaleToLongEdge } from '../../imaging/rects';
-import { FilterMode, ImageFormat, MipmapMode } from '../../imaging/skiaEnums';
+import { FilterMode, MipmapMode } from '../../imaging/skiaEnums';
 import { AppError } from '../../types/errors';
 import type { Size } from '../../types/geometry';
 import type { SkiaApi } from '../../types/skia';
@@ -43,8 +44,8 @@ function resizeToGrid(skia: SkiaApi, photo: SkImage): SkImage {
   });
 }
 
-async function predictMask(modelRuntime: ModelRuntime, smallPhoto: SkImage): Promise<MaskGrid> {
-  const output = await modelRuntime.run(new Float32Array(readRgbaPixels(smallPhoto)));
+async function predictMask(modelRuntime: ModelRuntime, gridPixels: Uint8Array): Promise<MaskGrid> {
+  const output = await modelRuntime.run(new Float32Array(gridPixels));
   return { ...GRID_SIZE, values: new Uint8Array(output) };
 }
 
@@ -55,18 +56,18 @@ export function createSegmenter({ skia, modelRuntime }: SegmenterDependencies): 
       withAsyncDisposal(async (track) => {
         const photo = track(await loadImage(skia, imageUri));
         await yieldToEventLoop();
-        const smallPhoto = track(resizeToGrid(skia, photo));
-        const prediction = await predictMask(modelRuntime, smallPhoto);
+        const gridPixels = readRgbaPixels(track(resizeToGrid(skia, photo)));
+        const prediction = await predictMask(modelRuntime, gridPixels);
         const selection = selectGarment(prediction);
         if (!selection) {
           throw new AppError('cutoutFailed');
         }
         await yieldToEventLoop();
-        const input = { photo, smallPhoto, prediction, selection };
+        const input = { photo, gridPixels, prediction, selection };
         const maskSize = scaleToLongEdge(getImageSize(photo), MASK_LONG_EDGE);
-        const mask = track(await refineMask(skia, input, maskSize));
+        const mask = await refineMask(skia, input, maskSize);
         await yieldToEventLoop();
-        return mask.encodeToBytes(ImageFormat.PNG);
+        return encodeMaskPng(skia, mask);
       }),
   };
 }

@@ -9,8 +9,10 @@ import {
   getRunValues,
   type MaskGrid,
   OPAQUE,
+  scaleRuns,
   TRANSPARENT,
 } from '../../imaging/maskRuns';
+import { forEachPixel } from '../../imaging/rects';
 import { selectGarment } from '../../services/cutout/selectGarment';
 import type { Rect } from '../../types/geometry';
 
@@ -100,6 +102,26 @@ describe('findOutlineRuns', () => {
         }
 
         expect([...outline.values].map(Boolean)).toEqual(expected);
+      }),
+    );
+  });
+});
+
+describe('scaleRuns', () => {
+  it('covers each target pixel exactly once with the runs of both values', () => {
+    const grid = drawGrid(GARMENT, { ...HOLE, value: TRANSPARENT });
+    const runs = [...findRuns(grid, OPAQUE), ...findRuns(grid, TRANSPARENT)];
+    const sideArbitrary = fc.integer({ min: 1, max: 200 });
+
+    fc.assert(
+      fc.property(sideArbitrary, sideArbitrary, (width, height) => {
+        const visitCounts = new Uint8Array(width * height);
+
+        for (const rect of scaleRuns(runs, grid, { width, height })) {
+          forEachPixel(rect, (x, y) => visitCounts[y * width + x]++);
+        }
+
+        expect(new Set(visitCounts)).toEqual(new Set([1]));
       }),
     );
   });

@@ -1,0 +1,102 @@
+import type { SkImage, SkShader } from '@shopify/react-native-skia';
+
+import type { Size } from '../types/geometry';
+import type { SkiaApi } from '../types/skia';
+import { withDisposal } from './disposal';
+import { compileShader, createShaderPaint, type SkiaContext } from './drawing';
+import type { EdgeGuide, Texture } from './edgeGuide';
+import { createImage, readRgbaPixels, renderImage } from './images';
+import { type Run, scaleRuns } from './maskRuns';
+import { scaleSize } from './rects';
+import { AlphaType, BlendMode, ColorType, FilterMode, MipmapMode, TileMode } from './skiaEnums';
+
+const SCORE_PIXELS_PER_CELL = 2;
+
+/**
+ * The score, in red, is above 0.5 inside the garment. It moves the smoothed outline, by up to about
+ * one cell, to where the photo changes from the local garment colour to the local backdrop colour.
+ */
+const SCORE_SHADER = `
+uniform shader photo;
+uniform shader classifiers;
+uniform shader cells;
+
+const float COLOR_WEIGHT = 0.6;
+// Inward bias of the score: x where colour cannot locate the edge, and y where it can.
+const float2 INSET = float2(0.26, 0.06);
+const float2 SAMPLE_OFFSET = float2(0.3, 0.2);
+
+float4 main(float2 position) {
+  float4 color = (photo.eval(position - SAMPLE_OFFSET) + photo.eval(position + SAMPLE_OFFSET)) / 2;
+  float garmentFraction = dot(color.rgb1, classifiers.eval(position));
+  // The ramp is centred above 0.5, so that mixed pixels leave no rim of the old backdrop.
+  float colorScore = smoothstep(0.3, 1.0, garmentFraction) - 0.5;
+  float4 cell = cells.eval(position);
+  return float4(cell.r + mix(-INSET.x, COLOR_WEIGHT * colorScore - INSET.y, cell.g), 1, 0, 1);
+}
+`;
+
+/** Thresholding after interpolation keeps the edge sharp at a higher resolution than the score's. */
+const THRESHOLD_SHADER = `
+uniform shader scores;
+
+const float FEATHER = 0.14;
+
+float4 main(float2 position) {
+  float4 score = scores.eval(position);
+  // Green is 1 wherever a score was rendered, so the division excludes all other pixels.
+  return float4(smoothstep(0.5 - FEATHER, 0.5 + FEATHER, score.r / score.g));
+}
+`;
+
+export interface EdgeInput {
+  photo: SkImage;
+  guide: EdgeGuide;
+  /** The cells to render. */
+  region: readonly Run[];
+}
+
+function stretchImage({ skia, track }: SkiaContext, image: SkImage, size: Size): SkShader {
+  const matrix = track(skia.Matrix());
+  matrix.scale(size.width / image.width(), size.height / image.height());
+  const { Clamp } = TileMode;
+  return track(image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None, matrix));
+}
+
+function createTextureImage({ skia, track }: SkiaContext, { pixels, ...size }: Texture): SkImage {
+  const colorType = pixels instanceof Float32Array ? ColorType.RGBA_F32 : ColorType.RGBA_8888;
+  // Skia passes premultiplied pixels to a shader unchanged.
+  const info = { ...size, colorType, alphaType: AlphaType.Premul };
+  return track(createImage(skia, info, new Uint8Array(pixels.buffer)));
+}
+
+/** Returns RGBA pixels at `outputSize`. Within the region, their alpha is the mask. */
+export function renderEdge(
+  skia: SkiaApi,
+  { photo, guide, region }: EdgeInput,
+  outputSize: Size,
+): Uint8Array {
+  return withDisposal((track) => {
+    const context = { skia, track };
+
+    function renderPass(source: string, inputs: SkImage[], size: Size): SkImage {
+      const children = inputs.map((image) => stretchImage(context, image, size));
+      const shader = track(compileShader(context, source).makeShaderWithChildren([], children));
+      const builder = track(skia.PathBuilder.Make());
+      scaleRuns(region, guide.cells, size).forEach((rect) => builder.addRect(rect));
+      const image = renderImage(skia, size, (canvas) => {
+        const paint = createShaderPaint({ ...context, canvas }, shader);
+        paint.setAntiAlias(false);
+        paint.setBlendMode(BlendMode.Src);
+        canvas.drawPath(track(builder.build()), paint);
+      });
+      return track(image);
+    }
+
+    const classifiers = createTextureImage(context, guide.classifiers);
+    const cells = createTextureImage(context, guide.cells);
+    const scoreSize = scaleSize(guide.cells, SCORE_PIXELS_PER_CELL);
+    const scores = renderPass(SCORE_SHADER, [photo, classifiers, cells], scoreSize);
+    return readRgbaPixels(renderPass(THRESHOLD_SHADER, [scores], outputSize));
+  });
+}
