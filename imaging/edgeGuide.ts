@@ -61,18 +61,19 @@ function fitClassifierAt(rgba: Uint8Array, mask: MaskGrid, center: Point): Color
   return fitColorClassifier(garmentSamples, backdropSamples);
 }
 
-function blurHorizontally(mask: MaskGrid, x: number, y: number): number {
-  const left = mask.values[getClampedIndex(mask, x - 1, y)] ?? TRANSPARENT;
-  const center = mask.values[getClampedIndex(mask, x, y)] ?? TRANSPARENT;
-  const right = mask.values[getClampedIndex(mask, x + 1, y)] ?? TRANSPARENT;
-  return (left + 2 * center + right) / 4;
+function blurHorizontally(values: Uint8Array, index: number): number {
+  return ((values[index - 1] ?? 0) + 2 * (values[index] ?? 0) + (values[index + 1] ?? 0)) / 4;
 }
 
-/** A 3 x 3 binomial blur, which turns a stepped edge into a ramp. */
-function blurCell(mask: MaskGrid, x: number, y: number): number {
-  const above = blurHorizontally(mask, x, y - 1);
-  const below = blurHorizontally(mask, x, y + 1);
-  return (above + 2 * blurHorizontally(mask, x, y) + below) / 4;
+/**
+ * A 3 x 3 binomial blur, which turns a stepped edge into a ramp. A cell on the grid's border takes
+ * the value of its inner neighbour.
+ */
+function blurCell({ width, height, values }: MaskGrid, x: number, y: number): number {
+  const index = clamp(y, 1, height - 2) * width + clamp(x, 1, width - 2);
+  const above = blurHorizontally(values, index - width);
+  const below = blurHorizontally(values, index + width);
+  return (above + 2 * blurHorizontally(values, index) + below) / 4;
 }
 
 /** Fills the guide within `region` only. `rgba` is the photo at the size of `mask`. */

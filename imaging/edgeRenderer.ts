@@ -24,11 +24,9 @@ uniform shader cells;
 const float COLOR_WEIGHT = 0.6;
 // Inward bias of the score: x where colour cannot locate the edge, and y where it can.
 const float2 INSET = float2(0.26, 0.06);
-const float2 SAMPLE_OFFSET = float2(0.3, 0.2);
 
 float4 main(float2 position) {
-  float4 color = (photo.eval(position - SAMPLE_OFFSET) + photo.eval(position + SAMPLE_OFFSET)) / 2;
-  float garmentFraction = dot(color.rgb1, classifiers.eval(position));
+  float garmentFraction = dot(photo.eval(position).rgb1, classifiers.eval(position));
   // The ramp is centred above 0.5, so that mixed pixels leave no rim of the old backdrop.
   float colorScore = smoothstep(0.3, 1.0, garmentFraction) - 0.5;
   float4 cell = cells.eval(position);

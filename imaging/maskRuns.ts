@@ -88,9 +88,12 @@ export function findComponents(runs: readonly Run[]): Run[][] {
   return components;
 }
 
-/** Returns the cells of the binary `grid` within `radius` cells of one with the opposite value. */
-export function findOutlineRuns(grid: MaskGrid, radius: number): Run[] {
-  function dilateValue(value: typeof TRANSPARENT | typeof OPAQUE): MaskGrid {
+/**
+ * Returns the opaque cells of the binary `grid` within `innerRadius` cells of a transparent one,
+ * and the transparent cells within `outerRadius` cells of an opaque one.
+ */
+export function findOutlineRuns(grid: MaskGrid, innerRadius: number, outerRadius: number): Run[] {
+  function dilateValue(value: typeof TRANSPARENT | typeof OPAQUE, radius: number): MaskGrid {
     const dilated = createMaskGrid(grid);
     for (const run of findRuns(grid, value)) {
       const start = Math.max(0, run.start - radius);
@@ -103,8 +106,8 @@ export function findOutlineRuns(grid: MaskGrid, radius: number): Run[] {
     return dilated;
   }
 
-  const outline = dilateValue(OPAQUE);
-  for (const interiorRun of findRuns(dilateValue(TRANSPARENT), TRANSPARENT)) {
+  const outline = dilateValue(OPAQUE, outerRadius);
+  for (const interiorRun of findRuns(dilateValue(TRANSPARENT, innerRadius), TRANSPARENT)) {
     getRunValues(outline, interiorRun).fill(TRANSPARENT);
   }
   return findRuns(outline, OPAQUE);
