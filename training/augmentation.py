@@ -28,12 +28,13 @@ def apply_shading(photo: Pixels, shading: Pixels) -> Pixels:
 
 
 def transform_geometry(sample: Sample, size: int, *, is_pasted: bool) -> Sample:
-    """Rotate, zoom and shift. Only a pasted garment shrinks much, as its backdrop is replaced."""
+    """Apply an affine map. Only a pasted garment shrinks much, as its backdrop is replaced."""
     source_size = sample.photo.shape[0]
     zoom = random.triangular(0.4, 1.25, 0.95) if is_pasted else random.triangular(0.9, 1.35, 0.97)
     angle = random.gauss(0, 7) + random.choices([0, 90, 180, 270], [0.82, 0.07, 0.04, 0.07])[0]
     matrix = cv2.getRotationMatrix2D((0, 0), angle, zoom * size / source_size)
     matrix[0] *= random.choice([-1, 1]) * random.uniform(0.88, 1.12)
+    matrix[0] += random.gauss(0, 0.06) * matrix[1]
     centre = np.array([random.gauss(0.5, 0.04 + 0.2 * max(0, 1 - zoom)) * size for _ in range(2)])
     matrix[:, 2] = centre - matrix[:, :2].sum(axis=1) * source_size / 2
     photo = cv2.warpAffine(sample.photo, matrix, (size, size), borderMode=cv2.BORDER_REPLICATE)
@@ -74,7 +75,7 @@ def restyle_garment(photo: Pixels, mask: Pixels, textures: TextureLibrary) -> Pi
 
     if random.random() < 0.22:
         photo = blend_images(sample_fabric(), photo, mask)
-    if random.random() < 0.17:
+    if random.random() < 0.3:
         photo = blend_images(sample_fabric(), photo, np.minimum(mask, draw_colour_block_mask(mask)))
     if random.random() < 0.15:
         interior = cv2.erode(mask, np.ones((size // 10, size // 10), np.uint8))
@@ -115,12 +116,12 @@ def add_straps(photo: Pixels, mask: Pixels) -> tuple[Pixels, Pixels]:
 
 def cast_shadow(backdrop: Pixels, mask: Pixels) -> Pixels:
     size = mask.shape[0]
-    distance = size * random.choice([0.005, 0.01, 0.025])
+    distance = size * random.choice([0.005, 0.01, 0.02, 0.035])
     matrix = np.array([[1, 0, random.gauss(0, distance)], [0, 1, random.gauss(0, distance)]])
-    kernel_size = 2 * int(distance * random.uniform(0.5, 2)) + 3
+    kernel_size = 2 * int(distance * random.uniform(0.1, 2)) + 3
     shadow = cv2.blur(cv2.warpAffine(mask, matrix, (size, size)), (kernel_size, kernel_size))
     return apply_shading(
-        backdrop, 128 - cv2.convertScaleAbs(shadow, alpha=random.uniform(0.03, 0.3))
+        backdrop, 128 - cv2.convertScaleAbs(shadow, alpha=random.uniform(0.03, 0.36))
     )
 
 
@@ -149,17 +150,17 @@ def simulate_camera(photo: Pixels) -> Pixels:
 
 def augment_sample(sample: Sample, size: int, textures: TextureLibrary) -> Sample:
     # Compositing needs a label with almost no ignored pixels.
-    is_label_complete = cv2.mean(sample.label)[1] > 250
-    is_pasted = is_label_complete and random.random() < 0.42
+    is_composited = cv2.mean(sample.label)[1] > 250 and random.random() < 0.7
+    is_pasted = is_composited and random.random() < 0.5
     transformed = transform_geometry(sample, size, is_pasted=is_pasted)
     photo, mask = transformed.photo, cv2.extractChannel(transformed.label, 0)
     if is_pasted:
         # Squaring the alpha drops the rim of the old backdrop, which would give the outline away.
         alpha = cv2.multiply(mask, mask, scale=1 / 255)
         photo = blend_images(photo, cast_shadow(create_backdrop(size, textures), mask), alpha)
-    elif is_label_complete and random.random() < 0.15:
+    elif is_composited and random.random() < 0.35:
         photo = blend_images(photo, cast_shadow(photo, mask), mask)
-    if is_label_complete:
+    if is_composited:
         if random.random() < 0.25:
             photo = add_surround(photo, mask, textures)
         if random.random() < 0.08:

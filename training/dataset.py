@@ -11,6 +11,8 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
+from corrections import read_corrections
+
 Pixels = NDArray[np.uint8]
 Split = Literal["train", "validation"]
 
@@ -18,7 +20,11 @@ VALIDATION_MODULUS = 5
 MAX_PHOTOS_PER_VALIDATION_CONTRIBUTOR = 25
 MIN_PATCH_SIZE = 24
 # These kinds are rare and vary most in shape.
-SAMPLING_WEIGHTS = {"Shoes": 2.0, "Hat": 1.5}
+KIND_WEIGHTS = {"Shoes": 1.7, "Hat": 1.4}
+# A photo whose mask needed a correction is a hard example.
+CORRECTED_PHOTO_WEIGHT = 2.5
+# A contributor's photos share a backdrop, so each counts for less as their number grows.
+CONTRIBUTOR_WEIGHT_EXPONENT = -0.3
 
 
 @dataclass(frozen=True)
@@ -52,6 +58,18 @@ def list_photo_names(data_directory: Path, split: Split) -> list[str]:
     ]
 
 
+def compute_sampling_weights(data_directory: Path) -> dict[str, float]:
+    rows = read_photo_index(data_directory)
+    photo_counts = Counter(row["contributor"] for row in rows)
+    corrections = read_corrections()
+    return {
+        row["name"]: KIND_WEIGHTS.get(row["kind"], 1)
+        * (CORRECTED_PHOTO_WEIGHT if row["name"] in corrections else 1)
+        * photo_counts[row["contributor"]] ** CONTRIBUTOR_WEIGHT_EXPONENT
+        for row in rows
+    }
+
+
 def resize_square(pixels: Pixels, size: int) -> Pixels:
     interpolation = cv2.INTER_AREA if min(pixels.shape[:2]) > size else cv2.INTER_LINEAR
     return np.asarray(cv2.resize(pixels, (size, size), interpolation=interpolation))
@@ -77,7 +95,7 @@ def load_samples(
     data_directory: Path, label_directory: Path, split: Split, size: int
 ) -> list[Sample]:
     """Load each photo of `split` that has a label, stretched to `size` x `size`."""
-    kinds = {row["name"]: row["kind"] for row in read_photo_index(data_directory)}
+    sampling_weights = compute_sampling_weights(data_directory)
     label_paths = (
         label_directory / f"{name}.png" for name in list_photo_names(data_directory, split)
     )
@@ -85,7 +103,7 @@ def load_samples(
         Sample(
             resize_square(read_photo(data_directory, path.stem), size),
             resize_square(read_label(path), size),
-            SAMPLING_WEIGHTS.get(kinds[path.stem], 1),
+            sampling_weights[path.stem],
         )
         for path in label_paths
         if path.exists()

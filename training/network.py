@@ -11,8 +11,8 @@ from torch.nn import functional
 from dataset import Pixels
 from encoder import ConvBlock, Encoder, InvertedResidual
 
-INPUT_SIZE = 512
-COARSE_SIZE = 256
+INPUT_SIZE = 448
+COARSE_SIZE = 224
 
 
 def resize_features(features: Tensor, size: int) -> Tensor:
@@ -52,6 +52,17 @@ class SelfAttention(nn.Module):
         return features + self.projection(attended)
 
 
+class ResidualBlock(nn.Module):
+    def __init__(self, channels: int) -> None:
+        super().__init__()
+        self.layers = nn.Sequential(
+            ConvBlock(channels, channels, 3), ConvBlock(channels, channels, 3, has_activation=False)
+        )
+
+    def forward(self, features: Tensor) -> Tensor:
+        return features + self.layers(features)
+
+
 class SkipFusion(nn.Module):
     """Upsamples decoder features and adds the encoder's features of that stride."""
 
@@ -83,11 +94,20 @@ class CoarseNetwork(nn.Module):
             InvertedResidual(128, 128, expansion=3),
         )
         self.fusion16 = SkipFusion(128, 96, 96)
-        self.decoder16 = nn.Sequential(SelfAttention(96), InvertedResidual(96, 96, expansion=3))
+        self.decoder16 = nn.Sequential(
+            SelfAttention(96),
+            InvertedResidual(96, 96, expansion=3),
+            SelfAttention(96),
+            InvertedResidual(96, 96, expansion=3),
+        )
         self.fusion8 = SkipFusion(96, 32, 64)
-        self.decoder8 = nn.Sequential(ConvBlock(64, 48, 3), ConvBlock(48, 48, 3))
+        self.decoder8 = nn.Sequential(ConvBlock(64, 48, 3), ConvBlock(48, 48, 3), ResidualBlock(48))
+        # The encoder's frozen layers were trained for detection, not for faint edges.
+        self.detail4 = nn.Sequential(
+            ConvBlock(3, 16, 3, stride=2), ConvBlock(16, 24, 3, stride=2, has_activation=False)
+        )
         self.fusion4 = SkipFusion(48, 24, 32)
-        self.decoder4 = ConvBlock(32, 16, 3)
+        self.decoder4 = nn.Sequential(ConvBlock(32, 16, 3), ResidualBlock(16))
         self.mask_head = nn.ConvTranspose2d(16, 1, 2, stride=2)
         # Equal weights for the four output pixels of each cell avoid checkerboard artefacts.
         with torch.no_grad():
@@ -101,7 +121,7 @@ class CoarseNetwork(nn.Module):
         decoded32 = self.decoder32(stride32)
         decoded16 = self.decoder16(self.fusion16(decoded32, stride16))
         decoded8 = self.decoder8(self.fusion8(decoded16, stride8))
-        decoded4 = self.decoder4(self.fusion4(decoded8, stride4))
+        decoded4 = self.decoder4(self.fusion4(decoded8, stride4 + self.detail4(images)))
         pooled = self.presence_features(decoded32).mean(dim=(2, 3), keepdim=True)
         return CoarseLogits(
             self.mask_head(decoded4), self.auxiliary_head(decoded16), self.presence_head(pooled)
@@ -113,15 +133,15 @@ class EdgeRefiner(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        self.encoder2 = ConvBlock(4, 16, 3, stride=2)
+        self.encoder2 = ConvBlock(4, 8, 3, stride=2)
         self.encoder4 = nn.Sequential(
-            ConvBlock(16, 32, 3, stride=2),
-            InvertedResidual(32, 32, expansion=2),
-            InvertedResidual(32, 32, expansion=2),
+            ConvBlock(8, 24, 3, stride=2),
+            InvertedResidual(24, 24, expansion=2),
+            InvertedResidual(24, 24, expansion=2),
         )
-        self.fusion2 = SkipFusion(32, 16, 16)
-        self.decoder2 = ConvBlock(16, 16, 3)
-        self.head = nn.ConvTranspose2d(16, 1, 2, stride=2)
+        self.fusion2 = SkipFusion(24, 8, 8)
+        self.decoder2 = ConvBlock(8, 8, 3)
+        self.head = nn.ConvTranspose2d(8, 1, 2, stride=2)
         nn.init.zeros_(self.head.weight)
         nn.init.zeros_(self.head.bias)
 

@@ -54,7 +54,7 @@ def draw_pattern(size: int) -> Pixels:
                 random.choice(palette),
                 thickness,
             )
-    period = max(3, int(size * 2 ** random.uniform(-6, -1.5)))
+    period = max(3, int(size * 2 ** random.uniform(-6, 0.5)))
     return tile_patch(cv2.resize(tile, (period, period), interpolation=cv2.INTER_AREA), size, 1)
 
 
@@ -75,12 +75,12 @@ def draw_print_mask(size: int) -> Pixels:
 
 
 def draw_colour_block_mask(garment_mask: Pixels) -> Pixels:
-    """Draw the region of a second fabric: a band, a waistband or yoke, a hem, or both sleeves."""
+    """Draw the region of a second fabric, such as a waistband, both sleeves, a lining or a sole."""
     size = garment_mask.shape[0]
     left, top, width, height = cv2.boundingRect(cv2.compare(garment_mask, 127, cv2.CMP_GT))
     mask = np.zeros_like(garment_mask)
     depth = int(height * 2 ** random.uniform(-4, -0.8))
-    kind = random.choice(["band", "top", "bottom", "sleeves"])
+    kind = random.choice(["band", "top", "bottom", "lining", "edge", "sleeves"])
     if kind == "band":
         start = top + int(height * random.uniform(0.1, 0.7))
         mask[start : start + depth] = 255
@@ -88,6 +88,14 @@ def draw_colour_block_mask(garment_mask: Pixels) -> Pixels:
         mask[: top + depth] = 255
     elif kind == "bottom":
         mask[top + height - depth :] = 255
+    elif kind == "lining":
+        x, half_width = left + width // 2, width * random.uniform(0.05, 0.22)
+        base, apex = random.choice([top, top + height]), top + height * random.uniform(0.2, 0.7)
+        corners = np.array([(x - half_width, base), (x + half_width, base), (x, apex)], np.int32)
+        cv2.fillConvexPoly(mask, corners, 255, cv2.LINE_AA)
+    elif kind == "edge":
+        offset = np.random.normal(0, 0.04 * size, 2).astype(int)
+        return 255 - np.roll(garment_mask, tuple(offset), axis=(0, 1))
     else:
         sleeve_width = int(width * random.uniform(0.08, 0.28))
         mask[:, : left + sleeve_width] = mask[:, left + width - sleeve_width :] = 255
@@ -99,7 +107,7 @@ def draw_surround_mask(size: int) -> Pixels:
     """Draw the area around a rug, blanket or door that fills most of the frame."""
     left, top, right, bottom = np.random.uniform(-0.08, 0.17, 4)
     corners = np.array([[left, top], [1 - right, top], [1 - right, 1 - bottom], [left, 1 - bottom]])
-    corners += np.random.normal(0, 0.025, corners.shape)
+    corners += np.random.normal(0, random.choice([0.025, 0.14]), corners.shape)
     mask = np.full((size, size), 255, np.uint8)
     cv2.fillConvexPoly(mask, (corners * size).astype(np.int32), 0, cv2.LINE_AA)
     return mask
@@ -147,7 +155,7 @@ class TextureLibrary:
 
     def sample_backdrop(self, size: int) -> Pixels:
         sources = [self.backdrops.sample_texture, self.fabrics.sample_texture, draw_pattern]
-        return random.choices(sources, [0.6, 0.27, 0.13])[0](size)
+        return random.choices(sources, [0.58, 0.26, 0.16])[0](size)
 
     def sample_fabric(self, size: int) -> Pixels:
         sources = [self.backdrops.sample_texture, self.fabrics.sample_texture, draw_pattern]

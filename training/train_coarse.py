@@ -14,6 +14,7 @@ from pathlib import Path
 import cv2
 import numpy as np
 import torch
+from pytorch_optimizer import SOAP
 from torch import Tensor
 from torch.nn import functional
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
@@ -22,11 +23,11 @@ from augmentation import augment_sample, create_negative_sample
 from dataset import Sample, load_samples, resize_square
 from encoder import load_pretrained_weights
 from metrics import compute_mask_loss, validate_network
-from network import CoarseNetwork, load_coarse_network, stack_photos, stack_pixels
+from network import COARSE_SIZE, CoarseNetwork, load_coarse_network, stack_photos, stack_pixels
 from textures import TextureLibrary
 
-POSITIVES_PER_BATCH = 11
-ENCODER_RATE_FACTOR = 0.3
+POSITIVES_PER_BATCH = 15
+ENCODER_RATE_FACTOR = 0.4
 WARMUP_STEP_COUNT = 60
 CHECKPOINT_INTERVAL_SECONDS = 240
 
@@ -36,12 +37,11 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--data", type=Path, required=True, help="holds photos.csv, photos/, masks/"
     )
-    parser.add_argument("--labels", type=Path, help="output of relabel.py (default: DATA/masks)")
+    parser.add_argument("--labels", type=Path, required=True, help="output of relabel.py")
     weights = parser.add_mutually_exclusive_group(required=True)
     weights.add_argument("--encoder", type=Path, help="objectron_solution_packed_assets.data")
     weights.add_argument("--resume", type=Path, help="checkpoint of the previous stage")
     parser.add_argument("--output", type=Path, required=True, help="checkpoint to write")
-    parser.add_argument("--size", type=int, required=True, help="input size, a multiple of 32")
     parser.add_argument("--minutes", type=float, required=True)
     parser.add_argument(
         "--learning-rates", type=float, nargs=2, required=True, metavar=("START", "END")
@@ -55,20 +55,31 @@ def create_network(arguments: argparse.Namespace, samples: list[Sample]) -> Coar
         return load_coarse_network(arguments.resume)
     network = CoarseNetwork()
     network.to(memory_format=torch.channels_last)
-    photos = [resize_square(sample.photo, arguments.size) for sample in random.sample(samples, 96)]
+    photos = [resize_square(sample.photo, COARSE_SIZE) for sample in random.sample(samples, 96)]
     load_pretrained_weights(network.encoder, arguments.encoder, stack_photos(photos))
     return network
 
 
-def create_optimizer(network: CoarseNetwork) -> torch.optim.Optimizer:
-    trainable = [(name, value) for name, value in network.named_parameters() if value.requires_grad]
-    encoder = [value for name, value in trainable if name.startswith("encoder.")]
-    decoder = [value for name, value in trainable if not name.startswith("encoder.")]
-    groups = [
-        {"params": encoder, "rate_factor": ENCODER_RATE_FACTOR},
-        {"params": decoder, "rate_factor": 1},
+def is_dense_convolution(weight: Tensor) -> bool:
+    return weight.ndim == 4 and min(weight.shape[:2]) > 1
+
+
+def create_optimizers(network: CoarseNetwork) -> list[torch.optim.Optimizer]:
+    """SOAP trains the dense convolutions. AdamW trains the rest, which it would only slow down."""
+    dense_groups: list[dict[str, object]] = []
+    other_groups: list[dict[str, object]] = []
+    for name, module in network.named_children():
+        rate_factor = ENCODER_RATE_FACTOR if name == "encoder" else 1
+        parameters = [value for value in module.parameters() if value.requires_grad]
+        dense = [value for value in parameters if is_dense_convolution(value)]
+        other = [value for value in parameters if not is_dense_convolution(value)]
+        dense_groups.append({"params": dense, "rate_factor": rate_factor})
+        other_groups.append({"params": other, "rate_factor": rate_factor})
+    options = {"betas": (0.88, 0.99), "weight_decay": 0.03}
+    return [
+        SOAP(dense_groups, precondition_frequency=30, max_precondition_dim=200, **options),
+        torch.optim.AdamW(other_groups, fused=True, **options),
     ]
-    return torch.optim.AdamW(groups, betas=(0.85, 0.99), weight_decay=0.02, fused=True)
 
 
 def compute_batch_loss(network: CoarseNetwork, positives: list[Sample], negative: Sample) -> Tensor:
@@ -94,13 +105,12 @@ def run_worker(
 ) -> None:
     """Train until the deadline. Worker 0 also averages the weights and writes checkpoints."""
     np.random.seed()  # A forked worker inherits its parent's NumPy generator state.
-    size = arguments.size
     textures = TextureLibrary(samples)
     sampling_weights = [sample.sampling_weight for sample in samples]
-    validation_samples = load_samples(arguments.data, arguments.data / "masks", "validation", size)
-    optimizer = create_optimizer(network)
+    validation_samples = load_samples(arguments.data, arguments.labels, "validation", COARSE_SIZE)
+    optimizers = create_optimizers(network)
     average = AveragedModel(
-        network, multi_avg_fn=get_ema_multi_avg_fn(0.99), use_buffers=True
+        network, multi_avg_fn=get_ema_multi_avg_fn(0.995), use_buffers=True
     ).eval()
     network.train()
     start_time = checkpoint_time = time.monotonic()
@@ -109,17 +119,18 @@ def run_worker(
         rate = float(np.interp(progress, [0, 1], arguments.learning_rates)) * min(
             1, step / WARMUP_STEP_COUNT
         )
-        for group in optimizer.param_groups:
-            group["lr"] = rate * group["rate_factor"]
         positives = [
-            augment_sample(sample, size, textures)
+            augment_sample(sample, COARSE_SIZE, textures)
             for sample in random.choices(samples, sampling_weights, k=POSITIVES_PER_BATCH)
         ]
-        loss = compute_batch_loss(network, positives, create_negative_sample(size, textures))
-        optimizer.zero_grad()
+        loss = compute_batch_loss(network, positives, create_negative_sample(COARSE_SIZE, textures))
+        network.zero_grad()
         loss.backward()
         torch.nn.utils.clip_grad_norm_(network.parameters(), 2, foreach=True)
-        optimizer.step()
+        for optimizer in optimizers:
+            for group in optimizer.param_groups:
+                group["lr"] = rate * group["rate_factor"]
+            optimizer.step()
         if worker_index == 0:
             average.update_parameters(network)
             if progress >= 1 or time.monotonic() - checkpoint_time > CHECKPOINT_INTERVAL_SECONDS:
@@ -136,8 +147,7 @@ def main() -> None:
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     cv2.setNumThreads(0)
-    label_directory = arguments.labels or arguments.data / "masks"
-    samples = load_samples(arguments.data, label_directory, "train", arguments.size * 5 // 4)
+    samples = load_samples(arguments.data, arguments.labels, "train", COARSE_SIZE * 5 // 4)
     network = create_network(arguments, samples)
     network.share_memory()
     context = multiprocessing.get_context("fork")

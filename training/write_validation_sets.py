@@ -19,6 +19,7 @@ def main() -> None:
     parser.add_argument(
         "--data", type=Path, required=True, help="holds photos.csv, photos/, masks/"
     )
+    parser.add_argument("--labels", type=Path, required=True, help="output of relabel.py")
     parser.add_argument("--output", type=Path, required=True, help="directory to create")
     arguments = parser.parse_args()
 
@@ -26,11 +27,11 @@ def main() -> None:
         (arguments.output / directory_name).mkdir(parents=True)
     for name in list_photo_names(arguments.data, "validation"):
         shutil.copy(arguments.data / "photos" / f"{name}.jpg", arguments.output / "photos")
-        mask_path = arguments.data / "masks" / f"{name}.png"
-        if not mask_path.exists():
+        label_path = arguments.labels / f"{name}.png"
+        if not label_path.exists():
             continue
-        shutil.copy(mask_path, arguments.output / "masks")
-        sample = Sample(read_photo(arguments.data, name), read_label(mask_path))
+        sample = Sample(read_photo(arguments.data, name), read_label(label_path))
+        cv2.imwrite(str(arguments.output / "masks" / f"{name}.png"), sample.label[..., 0])
         for kind, crop in (("backdrop", crop_backdrop(sample)), ("fabric", crop_fabric(sample))):
             if crop is not None and min(crop.shape[:2]) >= MIN_CROP_SIZE:
                 max_side = min(crop.shape[:2]) * 4 // 3
