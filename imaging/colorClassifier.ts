@@ -34,11 +34,13 @@ function addScaledColor(base: Rgb, color: Rgb, scale: number): Rgb {
 }
 
 function computeStatistics(samples: readonly WeightedColor[]): { mean: Rgb; variance: number } {
-  let colorSum: Rgb = [0, 0, 0];
+  const colorSum: [number, number, number] = [0, 0, 0];
   let squareSum = 0;
   let weightSum = 0;
   for (const { color, weight } of samples) {
-    colorSum = addScaledColor(colorSum, color, weight);
+    colorSum[0] += color[0] * weight;
+    colorSum[1] += color[1] * weight;
+    colorSum[2] += color[2] * weight;
     squareSum += getDotProduct(color, color) * weight;
     weightSum += weight;
   }

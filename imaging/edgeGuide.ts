@@ -5,13 +5,15 @@ import {
   type Rgb,
   type WeightedColor,
 } from './colorClassifier';
-import { type MaskGrid, OPAQUE, type Run, scaleRuns, TRANSPARENT } from './maskRuns';
+import { createMaskGrid, type MaskGrid, OPAQUE, type Run, scaleRuns, TRANSPARENT } from './maskRuns';
 import { clamp, forEachPixel, getCenter, scaleSize } from './rects';
 
 /** One colour classifier serves a square block with this many cells on each side. */
 export const BLOCK_SIZE = 2;
-/** A cell is a sample of garment or backdrop when its mask value is this close to that extreme. */
+/** A sample's weight falls as its mask value moves this far from opaque or transparent. */
 const SAMPLE_TOLERANCE = 26;
+/** Uncertain cells still count where there are no others, as on a thin strap. */
+const MIN_SAMPLE_WEIGHT = 0.1;
 /** Three rings of four cells, relative to the centre of a block. */
 const SAMPLE_OFFSETS: Point[] = [
   { x: 0.5, y: 0.5 },
@@ -24,17 +26,16 @@ const SAMPLE_OFFSETS: Point[] = [
   { x: y, y: -x },
 ]);
 
-/** RGBA pixels in row-major order. */
-export interface Texture extends Size {
-  pixels: Uint8Array | Float32Array;
-}
-
 /** The low-resolution inputs of the edge shader. */
 export interface EdgeGuide {
-  /** For each block: the classifier's weights in RGB and its bias in alpha. */
-  classifiers: Texture;
-  /** For each cell: the smoothed mask in red and the classifier's confidence in green. */
-  cells: Texture;
+  smoothedMask: MaskGrid;
+  /** The confidence of each block's classifier. */
+  confidences: MaskGrid;
+  /**
+   * The three weights and the bias of each block's classifier. They are multiplied by its
+   * confidence, so that an unreliable classifier does not dominate an interpolation.
+   */
+  classifiers: Float32Array;
 }
 
 function getClampedIndex({ width, height }: Size, x: number, y: number): number {
@@ -52,40 +53,47 @@ function fitClassifierAt(rgba: Uint8Array, mask: MaskGrid, center: Point): Color
   for (const { x, y } of SAMPLE_OFFSETS) {
     const index = getClampedIndex(mask, Math.floor(center.x + x), Math.floor(center.y + y));
     const value = mask.values[index] ?? TRANSPARENT;
-    const weight = SAMPLE_TOLERANCE - Math.min(value, OPAQUE - value);
-    if (weight > 0) {
-      const samples = value > OPAQUE / 2 ? garmentSamples : backdropSamples;
-      samples.push({ color: readColor(rgba, index), weight });
-    }
+    const uncertainty = Math.min(value, OPAQUE - value);
+    const weight = Math.max(SAMPLE_TOLERANCE - uncertainty, MIN_SAMPLE_WEIGHT);
+    const samples = value > OPAQUE / 2 ? garmentSamples : backdropSamples;
+    samples.push({ color: readColor(rgba, index), weight });
   }
   return fitColorClassifier(garmentSamples, backdropSamples);
 }
 
-function blurHorizontally(values: Uint8Array, index: number): number {
-  return ((values[index - 1] ?? 0) + 2 * (values[index] ?? 0) + (values[index + 1] ?? 0)) / 4;
+function blurHorizontally({ width, values }: MaskGrid, x: number, y: number): number {
+  const index = y * width + x;
+  const left = values[x > 0 ? index - 1 : index] ?? 0;
+  const right = values[x < width - 1 ? index + 1 : index] ?? 0;
+  return (left + 2 * (values[index] ?? 0) + right) / 4;
+}
+
+/** A 3 x 3 binomial blur, which turns a stepped edge into a ramp. */
+function blurCell(mask: MaskGrid, x: number, y: number): number {
+  const above = blurHorizontally(mask, x, Math.max(y - 1, 0));
+  const below = blurHorizontally(mask, x, Math.min(y + 1, mask.height - 1));
+  return (above + 2 * blurHorizontally(mask, x, y) + below) / 4;
 }
 
 /**
- * A 3 x 3 binomial blur, which turns a stepped edge into a ramp. A cell on the grid's border takes
- * the value of its inner neighbour.
+ * Fills the guide within `region` only. `rgba` is the photo at the size of `mask`, whose sides must
+ * be multiples of BLOCK_SIZE.
  */
-function blurCell({ width, height, values }: MaskGrid, x: number, y: number): number {
-  const index = clamp(y, 1, height - 2) * width + clamp(x, 1, width - 2);
-  const above = blurHorizontally(values, index - width);
-  const below = blurHorizontally(values, index + width);
-  return (above + 2 * blurHorizontally(values, index) + below) / 4;
-}
-
-/** Fills the guide within `region` only. `rgba` is the photo at the size of `mask`. */
 export function computeEdgeGuide(
   rgba: Uint8Array,
   mask: MaskGrid,
   region: readonly Run[],
 ): EdgeGuide {
-  const { width, height } = mask;
-  const blockGrid = scaleSize(mask, 1 / BLOCK_SIZE);
-  const classifierPixels = new Float32Array(4 * blockGrid.width * blockGrid.height);
-  const cellPixels = new Uint8Array(4 * width * height);
+  const smoothedMask = createMaskGrid(mask);
+  const confidences = createMaskGrid(scaleSize(mask, 1 / BLOCK_SIZE));
+  const classifiers = new Float32Array(4 * confidences.values.length);
+
+  function writeClassifier(index: number, { weights, bias, confidence }: ColorClassifier): void {
+    const confidenceByte = Math.round(255 * confidence);
+    confidences.values[index] = confidenceByte;
+    const coefficients = [...weights, bias].map((value) => (value * confidenceByte) / 255);
+    classifiers.set(coefficients, 4 * index);
+  }
 
   function writeBlock(column: number, row: number): void {
     const block = {
@@ -94,25 +102,17 @@ export function computeEdgeGuide(
       width: BLOCK_SIZE,
       height: BLOCK_SIZE,
     };
+    forEachPixel(block, (x, y) => {
+      smoothedMask.values[y * mask.width + x] = blurCell(mask, x, y);
+    });
     const classifier = fitClassifierAt(rgba, mask, getCenter(block));
     if (classifier) {
-      const offset = 4 * (row * blockGrid.width + column);
-      classifierPixels.set(classifier.weights, offset);
-      classifierPixels[offset + 3] = classifier.bias;
+      writeClassifier(row * confidences.width + column, classifier);
     }
-    forEachPixel(block, (x, y) => {
-      const offset = 4 * (y * width + x);
-      cellPixels[offset] = blurCell(mask, x, y);
-      cellPixels[offset + 1] = OPAQUE * (classifier?.confidence ?? 0);
-      cellPixels[offset + 3] = OPAQUE;
-    });
   }
 
-  for (const rect of scaleRuns(region, mask, blockGrid)) {
+  for (const rect of scaleRuns(region, mask, confidences)) {
     forEachPixel(rect, writeBlock);
   }
-  return {
-    classifiers: { ...blockGrid, pixels: classifierPixels },
-    cells: { width, height, pixels: cellPixels },
-  };
+  return { smoothedMask, confidences, classifiers };
 }

@@ -4,8 +4,8 @@ import type { Size } from '../types/geometry';
 import type { SkiaApi } from '../types/skia';
 import { withDisposal } from './disposal';
 import { compileShader, createShaderPaint, type SkiaContext } from './drawing';
-import type { EdgeGuide, Texture } from './edgeGuide';
-import { createImage, readRgbaPixels, renderImage } from './images';
+import type { EdgeGuide } from './edgeGuide';
+import { createGreyscaleImage, createImage, readRgbaPixels, renderImage } from './images';
 import { type Run, scaleRuns } from './maskRuns';
 import { scaleSize } from './rects';
 import { AlphaType, BlendMode, ColorType, FilterMode, MipmapMode, TileMode } from './skiaEnums';
@@ -19,18 +19,21 @@ const SCORE_PIXELS_PER_CELL = 2;
 const SCORE_SHADER = `
 uniform shader photo;
 uniform shader classifiers;
-uniform shader cells;
+uniform shader confidences;
+uniform shader smoothedMask;
 
 const float COLOR_WEIGHT = 0.6;
 // Inward bias of the score: x where colour cannot locate the edge, and y where it can.
 const float2 INSET = float2(0.26, 0.06);
 
 float4 main(float2 position) {
-  float garmentFraction = dot(photo.eval(position).rgb1, classifiers.eval(position));
+  float confidence = confidences.eval(position).r;
+  float garmentFraction =
+    dot(photo.eval(position).rgb1, classifiers.eval(position)) / max(confidence, 0.001);
   // The ramp is centred above 0.5, so that mixed pixels leave no rim of the old backdrop.
   float colorScore = smoothstep(0.3, 1.0, garmentFraction) - 0.5;
-  float4 cell = cells.eval(position);
-  return float4(cell.r + mix(-INSET.x, COLOR_WEIGHT * colorScore - INSET.y, cell.g), 1, 0, 1);
+  float correction = mix(-INSET.x, COLOR_WEIGHT * colorScore - INSET.y, confidence);
+  return float4(smoothedMask.eval(position).r + correction, 1, 0, 1);
 }
 `;
 
@@ -61,11 +64,16 @@ function stretchImage({ skia, track }: SkiaContext, image: SkImage, size: Size):
   return track(image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None, matrix));
 }
 
-function createTextureImage({ skia, track }: SkiaContext, { pixels, ...size }: Texture): SkImage {
-  const colorType = pixels instanceof Float32Array ? ColorType.RGBA_F32 : ColorType.RGBA_8888;
+/** In the order of SCORE_SHADER's uniforms. */
+function createGuideImages({ skia, track }: SkiaContext, guide: EdgeGuide): SkImage[] {
+  const { width, height } = guide.confidences;
   // Skia passes premultiplied pixels to a shader unchanged.
-  const info = { ...size, colorType, alphaType: AlphaType.Premul };
-  return track(createImage(skia, info, new Uint8Array(pixels.buffer)));
+  const info = { width, height, colorType: ColorType.RGBA_F32, alphaType: AlphaType.Premul };
+  return [
+    track(createImage(skia, info, new Uint8Array(guide.classifiers.buffer))),
+    track(createGreyscaleImage(skia, guide.confidences)),
+    track(createGreyscaleImage(skia, guide.smoothedMask)),
+  ];
 }
 
 /** Returns RGBA pixels at `outputSize`. Within the region, their alpha is the mask. */
@@ -81,7 +89,7 @@ export function renderEdge(
       const children = inputs.map((image) => stretchImage(context, image, size));
       const shader = track(compileShader(context, source).makeShaderWithChildren([], children));
       const builder = track(skia.PathBuilder.Make());
-      scaleRuns(region, guide.cells, size).forEach((rect) => builder.addRect(rect));
+      scaleRuns(region, guide.smoothedMask, size).forEach((rect) => builder.addRect(rect));
       const image = renderImage(skia, size, (canvas) => {
         const paint = createShaderPaint({ ...context, canvas }, shader);
         paint.setAntiAlias(false);
@@ -91,10 +99,9 @@ export function renderEdge(
       return track(image);
     }
 
-    const classifiers = createTextureImage(context, guide.classifiers);
-    const cells = createTextureImage(context, guide.cells);
-    const scoreSize = scaleSize(guide.cells, SCORE_PIXELS_PER_CELL);
-    const scores = renderPass(SCORE_SHADER, [photo, classifiers, cells], scoreSize);
+    const scoreInputs = [photo, ...createGuideImages(context, guide)];
+    const scoreSize = scaleSize(guide.smoothedMask, SCORE_PIXELS_PER_CELL);
+    const scores = renderPass(SCORE_SHADER, scoreInputs, scoreSize);
     return readRgbaPixels(renderPass(THRESHOLD_SHADER, [scores], outputSize));
   });
 }

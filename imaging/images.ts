@@ -4,6 +4,7 @@ import { AppError } from '../types/errors';
 import type { Size } from '../types/geometry';
 import type { SkiaApi } from '../types/skia';
 import { type Track, withDisposal } from './disposal';
+import type { MaskGrid } from './maskRuns';
 import { AlphaType, ColorType } from './skiaEnums';
 
 export function getImageSize(image: SkImage): Size {
@@ -35,6 +36,12 @@ export function createImage(skia: SkiaApi, info: ImageInfo, pixels: Uint8Array):
     throw new Error(`Image.MakeImage failed: info=${JSON.stringify(info)}`);
   }
   return image;
+}
+
+/** The caller disposes the result. */
+export function createGreyscaleImage(skia: SkiaApi, { width, height, values }: MaskGrid): SkImage {
+  const info = { width, height, colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque };
+  return createImage(skia, info, values);
 }
 
 /** Returns a transparent CPU surface, which the caller disposes. */

@@ -1,9 +1,9 @@
 import type { SkiaApi } from '../types/skia';
 import { createChunk, getChunkData, joinChunks, listChunks } from '../utils/pngChunks';
 import { withDisposal } from './disposal';
-import { createImage } from './images';
+import { createGreyscaleImage } from './images';
 import type { MaskGrid } from './maskRuns';
-import { AlphaType, ColorType, ImageFormat } from './skiaEnums';
+import { ImageFormat } from './skiaEnums';
 
 const IHDR_COLOR_TYPE_OFFSET = 9;
 const INDEXED_COLOR_TYPE = 3;
@@ -16,14 +16,13 @@ const PALETTE_ALPHAS = Uint8Array.from({ length: 256 }, (_, index) => index);
  * pixel to compress instead of four. Skia writes no indexed PNG, but its 8-bit greyscale PNG has
  * the same pixel data and lacks only the palette.
  */
-export function encodeMaskPng(skia: SkiaApi, { width, height, values }: MaskGrid): Uint8Array {
-  const info = { width, height, colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque };
+export function encodeMaskPng(skia: SkiaApi, mask: MaskGrid): Uint8Array {
   const greyscalePng = withDisposal((track) =>
-    track(createImage(skia, info, values)).encodeToBytes(ImageFormat.PNG),
+    track(createGreyscaleImage(skia, mask)).encodeToBytes(ImageFormat.PNG),
   );
   const [headerChunk, ...otherChunks] = listChunks(greyscalePng);
   if (!headerChunk) {
-    throw new Error(`encodeToBytes wrote no PNG chunks: width=${width} height=${height}`);
+    throw new Error(`encodeToBytes wrote no PNG chunks: width=${mask.width} height=${mask.height}`);
   }
   const header = getChunkData(headerChunk).slice();
   header[IHDR_COLOR_TYPE_OFFSET] = INDEXED_COLOR_TYPE;

@@ -13,12 +13,12 @@ import {
   type MaskGrid,
   OPAQUE,
   scaleRuns,
+  TRANSPARENT,
 } from './maskRuns';
 import { forEachPixel } from './rects';
 
 /** The shaders run only within this many cells of the outline, a few percent of the frame. */
-const INNER_RADIUS = 2;
-const OUTER_RADIUS = 1;
+const EDGE_RADIUS = 2;
 
 export interface RefinementInput {
   photo: SkImage;
@@ -33,7 +33,7 @@ export interface RefinementInput {
 /** Binary, except beside the outline, where the prediction holds the edge's sub-cell position. */
 function softenOutline({ prediction, selection }: RefinementInput): MaskGrid {
   const mask = { ...selection, values: selection.values.slice() };
-  for (const run of findOutlineRuns(selection, 1, 1)) {
+  for (const run of findOutlineRuns(selection, 1)) {
     getRunValues(mask, run).set(getRunValues(prediction, run));
   }
   return mask;
@@ -57,23 +57,20 @@ export async function refineMask(
   outputSize: Size,
 ): Promise<MaskGrid> {
   const { photo, gridPixels, selection } = input;
-  // Bilinear sampling reads one block beyond the rendered region.
-  const guideRegion = findOutlineRuns(
-    selection,
-    INNER_RADIUS + BLOCK_SIZE,
-    OUTER_RADIUS + BLOCK_SIZE,
-  );
+  // Bilinear sampling reads one block beyond EDGE_RADIUS.
+  const guideRegion = findOutlineRuns(selection, EDGE_RADIUS + BLOCK_SIZE);
   const guide = computeEdgeGuide(gridPixels, softenOutline(input), guideRegion);
   await yieldToEventLoop();
 
-  const region = findOutlineRuns(selection, INNER_RADIUS, OUTER_RADIUS);
+  const region = findOutlineRuns(selection, EDGE_RADIUS);
   const edgePixels = renderEdge(skia, { photo, guide, region }, outputSize);
+  await yieldToEventLoop();
 
   const mask = resizeSelection(selection, outputSize);
   for (const rect of scaleRuns(region, selection, outputSize)) {
     forEachPixel(rect, (x, y) => {
       const index = y * mask.width + x;
-      mask.values[index] = edgePixels[4 * index + 3] ?? 0;
+      mask.values[index] = edgePixels[4 * index + 3] ?? TRANSPARENT;
     });
   }
   return mask;

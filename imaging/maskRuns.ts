@@ -1,6 +1,6 @@
 import type { Rect, Size } from '../types/geometry';
 
-/** A low-resolution mask with one byte per cell, in row-major order. */
+/** A mask with one byte per cell, in row-major order. */
 export interface MaskGrid extends Size {
   values: Uint8Array;
 }
@@ -88,12 +88,9 @@ export function findComponents(runs: readonly Run[]): Run[][] {
   return components;
 }
 
-/**
- * Returns the opaque cells of the binary `grid` within `innerRadius` cells of a transparent one,
- * and the transparent cells within `outerRadius` cells of an opaque one.
- */
-export function findOutlineRuns(grid: MaskGrid, innerRadius: number, outerRadius: number): Run[] {
-  function dilateValue(value: typeof TRANSPARENT | typeof OPAQUE, radius: number): MaskGrid {
+/** Returns the cells of the binary `grid` within `radius` cells of one with the opposite value. */
+export function findOutlineRuns(grid: MaskGrid, radius: number): Run[] {
+  function dilateValue(value: typeof TRANSPARENT | typeof OPAQUE): MaskGrid {
     const dilated = createMaskGrid(grid);
     for (const run of findRuns(grid, value)) {
       const start = Math.max(0, run.start - radius);
@@ -106,8 +103,8 @@ export function findOutlineRuns(grid: MaskGrid, innerRadius: number, outerRadius
     return dilated;
   }
 
-  const outline = dilateValue(OPAQUE, outerRadius);
-  for (const interiorRun of findRuns(dilateValue(TRANSPARENT, innerRadius), TRANSPARENT)) {
+  const outline = dilateValue(OPAQUE);
+  for (const interiorRun of findRuns(dilateValue(TRANSPARENT), TRANSPARENT)) {
     getRunValues(outline, interiorRun).fill(TRANSPARENT);
   }
   return findRuns(outline, OPAQUE);

@@ -82,7 +82,7 @@ def read_photo(data_directory: Path, name: str) -> Pixels:
 
 
 def read_label(path: Path) -> Pixels:
-    """Read a greyscale source mask, or a repaired label written by relabel.py."""
+    """Read a greyscale source mask, or a label written by relabel.py."""
     pixels: Pixels = cv2.imread(str(path), cv2.IMREAD_UNCHANGED)
     if pixels.ndim == 3:
         return np.ascontiguousarray(pixels[..., :2])

@@ -48,8 +48,10 @@ class CutoutModel(nn.Module):
     def forward(self, rgba: Tensor) -> Tensor:
         images = (rgba[..., :3] * (2 / 255) - 1).permute(0, 3, 1, 2)
         coarse = self.coarse(functional.avg_pool2d(images, INPUT_SIZE // COARSE_SIZE))
-        refined = self.refiner(images, resize_features(coarse.mask, INPUT_SIZE))
-        logits = clamp_to_neighbourhood(refined, coarse.mask)
+        upsampled = resize_features(coarse.mask, INPUT_SIZE)
+        refined = clamp_to_neighbourhood(self.refiner(images, upsampled), coarse.mask)
+        # The refiner is trained on displaced masks, so by itself it moves edges too far.
+        logits = (upsampled + refined) * 0.5
         gate = torch.sigmoid((coarse.presence - PRESENCE_THRESHOLD) * PRESENCE_GAIN) * 255
         return (logits.sigmoid() * gate).permute(0, 2, 3, 1)
 

@@ -16,7 +16,7 @@ MIN_COMPONENT_FRACTION = 0.1
 
 
 def read_base_mask(data_directory: Path, prediction_directory: Path, name: str) -> Pixels:
-    """Prefer the source mask. The result is empty for a photo that the teacher rejected."""
+    """Prefer the source mask. The result is empty for a photo that the cutout model rejected."""
     source_path = data_directory / "masks" / f"{name}.png"
     if source_path.exists():
         return np.asarray(cv2.imread(str(source_path), cv2.IMREAD_GRAYSCALE))
@@ -36,8 +36,11 @@ def binarise_mask(mask: Pixels) -> Pixels:
     return np.asarray(is_kept[components] * 255, np.uint8)
 
 
-def create_label(base_mask: Pixels, corrections: list[Correction]) -> Pixels:
+def create_label(base_mask: Pixels, corrections: list[Correction]) -> Pixels | None:
+    """Return None when neither `base_mask` nor an outline covers the whole garment."""
     has_outline = any(correction.region == Region.OUTLINE for correction in corrections)
+    if not has_outline and not base_mask.any():
+        return None
     mask = np.zeros_like(base_mask) if has_outline else binarise_mask(base_mask)
     weight = np.full_like(mask, 255)
     for correction in corrections:
@@ -60,12 +63,15 @@ def main() -> None:
     parser.add_argument("--output", type=Path, required=True, help="label directory to create")
     arguments = parser.parse_args()
 
-    arguments.output.mkdir(parents=True)
+    names = [row["name"] for row in read_photo_index(arguments.data)]
     corrections = read_corrections()
-    for name in (row["name"] for row in read_photo_index(arguments.data)):
+    if unknown_names := sorted(corrections.keys() - set(names)):
+        raise ValueError(f"Corrected photos are missing from photos.csv: names={unknown_names}")
+    arguments.output.mkdir(parents=True)
+    for name in names:
         base_mask = read_base_mask(arguments.data, arguments.predictions, name)
         label = create_label(base_mask, corrections.get(name, []))
-        if label[..., 0].any():
+        if label is not None:
             cv2.imwrite(str(arguments.output / f"{name}.png"), label)
         else:
             print(f"Skipped photo with an empty mask: name={name}")

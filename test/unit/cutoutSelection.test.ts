@@ -76,41 +76,33 @@ describe('findComponents', () => {
 });
 
 describe('findOutlineRuns', () => {
-  it('returns exactly the cells that have an opposite value within their radius', () => {
+  it('returns exactly the cells that have an opposite value within the radius', () => {
     const size = { width: 7, height: 6 };
     const getDistance = (first: number, second: number) =>
       Math.max(
         Math.abs((first % size.width) - (second % size.width)),
         Math.abs(Math.floor(first / size.width) - Math.floor(second / size.width)),
       );
-    const radiusArbitrary = fc.integer({ min: 1, max: 3 });
     const indicesArbitrary = fc.array(fc.nat(size.width * size.height - 1), { maxLength: 100 });
 
     fc.assert(
-      fc.property(
-        indicesArbitrary,
-        radiusArbitrary,
-        radiusArbitrary,
-        (opaqueIndices, innerRadius, outerRadius) => {
-          const values = createMaskGrid(size).values.map((_, index) =>
-            opaqueIndices.includes(index) ? OPAQUE : TRANSPARENT,
-          );
-          const expected = [...values].map((value, index) =>
-            values.some(
-              (other, otherIndex) =>
-                other !== value &&
-                getDistance(index, otherIndex) <= (value === OPAQUE ? innerRadius : outerRadius),
-            ),
-          );
+      fc.property(indicesArbitrary, fc.integer({ min: 1, max: 3 }), (opaqueIndices, radius) => {
+        const values = createMaskGrid(size).values.map((_, index) =>
+          opaqueIndices.includes(index) ? OPAQUE : TRANSPARENT,
+        );
+        const expected = [...values].map((value, index) =>
+          values.some(
+            (other, otherIndex) => other !== value && getDistance(index, otherIndex) <= radius,
+          ),
+        );
 
-          const outline = createMaskGrid(size);
-          for (const run of findOutlineRuns({ ...size, values }, innerRadius, outerRadius)) {
-            getRunValues(outline, run).fill(OPAQUE);
-          }
+        const outline = createMaskGrid(size);
+        for (const run of findOutlineRuns({ ...size, values }, radius)) {
+          getRunValues(outline, run).fill(OPAQUE);
+        }
 
-          expect([...outline.values].map(Boolean)).toEqual(expected);
-        },
-      ),
+        expect([...outline.values].map(Boolean)).toEqual(expected);
+      }),
     );
   });
 });
