@@ -5,7 +5,14 @@ import {
   type Rgb,
   type WeightedColor,
 } from './colorClassifier';
-import { createMaskGrid, type MaskGrid, OPAQUE, type Run, scaleRuns, TRANSPARENT } from './maskRuns';
+import {
+  createMaskGrid,
+  type MaskGrid,
+  OPAQUE,
+  type Run,
+  scaleRuns,
+  TRANSPARENT,
+} from './maskRuns';
 import { clamp, forEachPixel, getCenter, scaleSize } from './rects';
 
 /** One colour classifier serves a square block with this many cells on each side. */

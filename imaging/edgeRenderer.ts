@@ -1,13 +1,13 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
-import type { Size } from '../types/geometry';
+import type { Rect, Size } from '../types/geometry';
 import type { SkiaApi } from '../types/skia';
 import { withDisposal } from './disposal';
 import { compileShader, createShaderPaint, type SkiaContext } from './drawing';
 import type { EdgeGuide } from './edgeGuide';
 import { createGreyscaleImage, createImage, readRgbaPixels, renderImage } from './images';
-import { type Run, scaleRuns } from './maskRuns';
-import { scaleSize } from './rects';
+import { type MaskGrid, type Run, scaleRuns } from './maskRuns';
+import { forEachPixel, scaleSize } from './rects';
 import { AlphaType, BlendMode, ColorType, FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
 const SCORE_PIXELS_PER_CELL = 2;
@@ -76,13 +76,21 @@ function createGuideImages({ skia, track }: SkiaContext, guide: EdgeGuide): SkIm
   ];
 }
 
-/** Returns RGBA pixels at `outputSize`. Within the region, their alpha is the mask. */
+function copyAlpha(image: SkImage, rect: Rect, mask: MaskGrid): void {
+  const pixels = readRgbaPixels(image, rect);
+  forEachPixel(rect, (x, y) => {
+    const index = (y - rect.y) * rect.width + (x - rect.x);
+    mask.values[y * mask.width + x] = pixels[4 * index + 3] ?? 0;
+  });
+}
+
+/** Overwrites the pixels of `mask` that lie in the region. */
 export function renderEdge(
   skia: SkiaApi,
   { photo, guide, region }: EdgeInput,
-  outputSize: Size,
-): Uint8Array {
-  return withDisposal((track) => {
+  mask: MaskGrid,
+): void {
+  withDisposal((track) => {
     const context = { skia, track };
 
     function renderPass(source: string, inputs: SkImage[], size: Size): SkImage {
@@ -102,6 +110,9 @@ export function renderEdge(
     const scoreInputs = [photo, ...createGuideImages(context, guide)];
     const scoreSize = scaleSize(guide.smoothedMask, SCORE_PIXELS_PER_CELL);
     const scores = renderPass(SCORE_SHADER, scoreInputs, scoreSize);
-    return readRgbaPixels(renderPass(THRESHOLD_SHADER, [scores], outputSize));
+    const edge = renderPass(THRESHOLD_SHADER, [scores], mask);
+    for (const rect of scaleRuns(region, guide.smoothedMask, mask)) {
+      copyAlpha(edge, rect, mask);
+    }
   });
 }

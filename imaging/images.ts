@@ -1,10 +1,11 @@
 import type { ImageInfo, SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
 
 import { AppError } from '../types/errors';
-import type { Size } from '../types/geometry';
+import type { Rect, Size } from '../types/geometry';
 import type { SkiaApi } from '../types/skia';
 import { type Track, withDisposal } from './disposal';
 import type { MaskGrid } from './maskRuns';
+import { createRect } from './rects';
 import { AlphaType, ColorType } from './skiaEnums';
 
 export function getImageSize(image: SkImage): Size {
@@ -67,10 +68,13 @@ export function renderImage(
 }
 
 /** Returns unpremultiplied RGBA bytes in row-major order. */
-export function readRgbaPixels(image: SkImage): Uint8Array {
-  const size = getImageSize(image);
+export function readRgbaPixels(
+  image: SkImage,
+  rect: Rect = createRect(getImageSize(image)),
+): Uint8Array {
+  const { x, y, ...size } = rect;
   const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-  const pixels = image.readPixels(0, 0, info);
+  const pixels = image.readPixels(x, y, info);
   if (!(pixels instanceof Uint8Array)) {
     throw new Error(`readPixels failed: width=${size.width} height=${size.height}`);
   }

@@ -12,13 +12,15 @@ import {
   getRunValues,
   type MaskGrid,
   OPAQUE,
+  type Run,
   scaleRuns,
   TRANSPARENT,
 } from './maskRuns';
-import { forEachPixel } from './rects';
 
 /** The shaders run only within this many cells of the outline, a few percent of the frame. */
 const EDGE_RADIUS = 2;
+/** A cell with a lower smoothed value is too far outside for the edge to move into it. */
+const MIN_VISIBLE_VALUE = 16;
 
 export interface RefinementInput {
   photo: SkImage;
@@ -37,6 +39,15 @@ function softenOutline({ prediction, selection }: RefinementInput): MaskGrid {
     getRunValues(mask, run).set(getRunValues(prediction, run));
   }
   return mask;
+}
+
+function findEdgeRegion(selection: MaskGrid, smoothedMask: MaskGrid): Run[] {
+  const region = createMaskGrid(selection);
+  const binarizeValue = (value: number) => (value < MIN_VISIBLE_VALUE ? TRANSPARENT : OPAQUE);
+  for (const run of findOutlineRuns(selection, EDGE_RADIUS)) {
+    getRunValues(region, run).set(getRunValues(smoothedMask, run).map(binarizeValue));
+  }
+  return findRuns(region, OPAQUE);
 }
 
 /** Nearest-neighbour resizing of a binary mask. */
@@ -62,16 +73,8 @@ export async function refineMask(
   const guide = computeEdgeGuide(gridPixels, softenOutline(input), guideRegion);
   await yieldToEventLoop();
 
-  const region = findOutlineRuns(selection, EDGE_RADIUS);
-  const edgePixels = renderEdge(skia, { photo, guide, region }, outputSize);
-  await yieldToEventLoop();
-
+  const region = findEdgeRegion(selection, guide.smoothedMask);
   const mask = resizeSelection(selection, outputSize);
-  for (const rect of scaleRuns(region, selection, outputSize)) {
-    forEachPixel(rect, (x, y) => {
-      const index = y * mask.width + x;
-      mask.values[index] = edgePixels[4 * index + 3] ?? TRANSPARENT;
-    });
-  }
+  renderEdge(skia, { photo, guide, region }, mask);
   return mask;
 }

@@ -44,16 +44,17 @@ export function findRuns(grid: MaskGrid, value: typeof TRANSPARENT | typeof OPAQ
   return runs;
 }
 
-/** Maps `runs` to rectangles of whole pixels, which neither overlap nor leave gaps between them. */
+/** Maps `runs` to non-empty rectangles of whole pixels, which neither overlap nor leave gaps. */
 export function scaleRuns(runs: readonly Run[], source: Size, target: Size): Rect[] {
   const scaleX = (x: number) => Math.round((x * target.width) / source.width);
   const scaleY = (y: number) => Math.round((y * target.height) / source.height);
-  return runs.map(({ row, start, end }) => ({
+  const rects = runs.map(({ row, start, end }) => ({
     x: scaleX(start),
     y: scaleY(row),
     width: scaleX(end) - scaleX(start),
     height: scaleY(row + 1) - scaleY(row),
   }));
+  return rects.filter(({ width, height }) => width > 0 && height > 0);
 }
 
 /** Groups `runs` into 8-connected components. */
