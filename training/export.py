@@ -27,7 +27,7 @@ MAX_MEAN_DIFFERENCE = 0.05
 # Scales the presence logit so that its sigmoid acts as a gate instead of dimming the mask.
 PRESENCE_GAIN = 16
 # Chosen on the validation split. It is above zero because training batches are mostly garments.
-PRESENCE_THRESHOLD = 6.0
+PRESENCE_THRESHOLD = 7.0
 
 
 def clamp_to_neighbourhood(refined: Tensor, coarse: Tensor) -> Tensor:
@@ -47,7 +47,7 @@ class CutoutModel(nn.Module):
 
     def forward(self, rgba: Tensor) -> Tensor:
         images = (rgba[..., :3] * (2 / 255) - 1).permute(0, 3, 1, 2)
-        coarse = self.coarse(functional.avg_pool2d(images, INPUT_SIZE // COARSE_SIZE))
+        coarse = self.coarse(resize_features(images, COARSE_SIZE))
         upsampled = resize_features(coarse.mask, INPUT_SIZE)
         refined = clamp_to_neighbourhood(self.refiner(images, upsampled), coarse.mask)
         # The refiner is trained on displaced masks, so by itself it moves edges too far.

@@ -12,7 +12,7 @@ from dataset import Pixels
 from encoder import ConvBlock, Encoder, InvertedResidual
 
 INPUT_SIZE = 448
-COARSE_SIZE = 224
+COARSE_SIZE = 256
 
 
 def resize_features(features: Tensor, size: int) -> Tensor:

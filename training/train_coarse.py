@@ -23,9 +23,11 @@ from augmentation import augment_sample, create_negative_sample
 from dataset import Sample, load_samples, resize_square
 from encoder import load_pretrained_weights
 from metrics import compute_mask_loss, validate_network
-from network import COARSE_SIZE, CoarseNetwork, load_coarse_network, stack_photos, stack_pixels
+from network import CoarseNetwork, load_coarse_network, stack_photos, stack_pixels
 from textures import TextureLibrary
 
+# Smaller than network.COARSE_SIZE, for faster steps. Augmentation zooms in, which compensates.
+TRAINING_SIZE = 224
 POSITIVES_PER_BATCH = 15
 ENCODER_RATE_FACTOR = 0.4
 WARMUP_STEP_COUNT = 60
@@ -55,7 +57,7 @@ def create_network(arguments: argparse.Namespace, samples: list[Sample]) -> Coar
         return load_coarse_network(arguments.resume)
     network = CoarseNetwork()
     network.to(memory_format=torch.channels_last)
-    photos = [resize_square(sample.photo, COARSE_SIZE) for sample in random.sample(samples, 96)]
+    photos = [resize_square(sample.photo, TRAINING_SIZE) for sample in random.sample(samples, 96)]
     load_pretrained_weights(network.encoder, arguments.encoder, stack_photos(photos))
     return network
 
@@ -107,7 +109,7 @@ def run_worker(
     np.random.seed()  # A forked worker inherits its parent's NumPy generator state.
     textures = TextureLibrary(samples)
     sampling_weights = [sample.sampling_weight for sample in samples]
-    validation_samples = load_samples(arguments.data, arguments.labels, "validation", COARSE_SIZE)
+    validation_samples = load_samples(arguments.data, arguments.labels, "validation", TRAINING_SIZE)
     optimizers = create_optimizers(network)
     average = AveragedModel(
         network, multi_avg_fn=get_ema_multi_avg_fn(0.995), use_buffers=True
@@ -120,10 +122,12 @@ def run_worker(
             1, step / WARMUP_STEP_COUNT
         )
         positives = [
-            augment_sample(sample, COARSE_SIZE, textures)
+            augment_sample(sample, TRAINING_SIZE, textures)
             for sample in random.choices(samples, sampling_weights, k=POSITIVES_PER_BATCH)
         ]
-        loss = compute_batch_loss(network, positives, create_negative_sample(COARSE_SIZE, textures))
+        loss = compute_batch_loss(
+            network, positives, create_negative_sample(TRAINING_SIZE, textures)
+        )
         network.zero_grad()
         loss.backward()
         torch.nn.utils.clip_grad_norm_(network.parameters(), 2, foreach=True)
@@ -147,7 +151,7 @@ def main() -> None:
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     cv2.setNumThreads(0)
-    samples = load_samples(arguments.data, arguments.labels, "train", COARSE_SIZE * 5 // 4)
+    samples = load_samples(arguments.data, arguments.labels, "train", TRAINING_SIZE * 5 // 4)
     network = create_network(arguments, samples)
     network.share_memory()
     context = multiprocessing.get_context("fork")

@@ -35,7 +35,7 @@ PEAK_LEARNING_RATE = 8e-3
 def extract_crops(network: CoarseNetwork, sample: Sample) -> list[Tensor]:
     """Return float16 crops with six channels: RGB, coarse logits, mask and loss weight."""
     images = stack_photos([sample.photo])
-    logits = network(functional.avg_pool2d(images, INPUT_SIZE // COARSE_SIZE)).mask
+    logits = network(resize_features(images, COARSE_SIZE)).mask
     channels = torch.cat(
         [images, resize_features(logits, INPUT_SIZE), stack_pixels([sample.label])], dim=1
     )[0]

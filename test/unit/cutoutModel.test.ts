@@ -13,7 +13,6 @@ import { createNodeModelRuntime, MODEL_PATH } from '../support/modelRuntime';
 /** Builtin operators, with versions that TensorFlow Lite 2.14 already runs. iOS bundles 2.17. */
 const ALLOWED_OPERATORS = {
   ADD: { code: 0, version: 1 },
-  AVERAGE_POOL_2D: { code: 1, version: 1 },
   CONCATENATION: { code: 2, version: 1 },
   CONV_2D: { code: 3, version: 1 },
   DEPTHWISE_CONV_2D: { code: 4, version: 1 },
