@@ -4,7 +4,6 @@ import { withAsyncDisposal } from '../../imaging/disposal';
 import { getImageSize, readRgbaPixels, renderImage } from '../../imaging/images';
 import { encodeMaskPng } from '../../imaging/maskPng';
 import { refineMask } from '../../imaging/maskRefinement';
-import type { MaskGrid } from '../../imaging/maskRuns';
 import { scaleToLongEdge } from '../../imaging/rects';
 import { FilterMode, MipmapMode } from '../../imaging/skiaEnums';
 import { AppError } from '../../types/errors';
@@ -13,6 +12,7 @@ import type { SkiaApi } from '../../types/skia';
 import { yieldToEventLoop } from '../../utils/scheduling';
 import type { ModelRuntime, Segmenter } from '../interfaces';
 import { MODEL_SIZE } from './model';
+import { predictMask } from './predictMask';
 import { selectGarment } from './selectGarment';
 
 /** The largest export size. */
@@ -42,11 +42,6 @@ function resizeToGrid(skia: SkiaApi, photo: SkImage): SkImage {
     canvas.scale(MODEL_SIZE / photo.width(), MODEL_SIZE / photo.height());
     canvas.drawImageOptions(photo, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
   });
-}
-
-async function predictMask(modelRuntime: ModelRuntime, gridPixels: Uint8Array): Promise<MaskGrid> {
-  const output = await modelRuntime.run(new Float32Array(gridPixels));
-  return { ...GRID_SIZE, values: new Uint8Array(output) };
 }
 
 /** The model runs off the JavaScript thread, and the steps around it yield to the UI. */

@@ -1,5 +1,4 @@
 import {
-  createMaskGrid,
   findComponents,
   findRuns,
   getRunsArea,
@@ -9,10 +8,8 @@ import {
   type Run,
   TRANSPARENT,
 } from '../../imaging/maskRuns';
+import { GARMENT_THRESHOLD, measureAreas, UNCERTAINTY_MARGIN } from './confidence';
 
-const THRESHOLD = 128;
-/** A prediction closer than this to THRESHOLD is uncertain. */
-const UNCERTAINTY_MARGIN = 90;
 /** Fractions of the frame. */
 const MIN_COVERAGE = 0.01;
 const MAX_COVERAGE = 0.97;
@@ -20,17 +17,11 @@ const MAX_COVERAGE = 0.97;
 const MAX_UNCERTAIN_FRACTION = 0.5;
 const MIN_COMPONENT_FRACTION = 0.1;
 
-function binarizePrediction(prediction: MaskGrid): { mask: MaskGrid; uncertainArea: number } {
-  const mask = createMaskGrid(prediction);
-  let uncertainArea = 0;
-  for (let index = 0; index < mask.values.length; index++) {
-    const margin = (prediction.values[index] ?? TRANSPARENT) - THRESHOLD;
-    mask.values[index] = margin >= 0 ? OPAQUE : TRANSPARENT;
-    if (margin > -UNCERTAINTY_MARGIN && margin < UNCERTAINTY_MARGIN) {
-      uncertainArea++;
-    }
-  }
-  return { mask, uncertainArea };
+function binarizePrediction(prediction: MaskGrid): MaskGrid {
+  const values = prediction.values.map((value) =>
+    value >= GARMENT_THRESHOLD ? OPAQUE : TRANSPARENT,
+  );
+  return { ...prediction, values };
 }
 
 /** Removes clutter but keeps every part comparable to the largest, such as a second shoe. */
@@ -45,7 +36,7 @@ function removeSmallComponents(mask: MaskGrid): void {
 /** A real gap, such as one under an arm, has cells that are certainly backdrop. */
 function fillUncertainHoles(mask: MaskGrid, prediction: MaskGrid): void {
   const hasCertainBackdrop = (run: Run) =>
-    getRunValues(prediction, run).some((value) => value <= THRESHOLD - UNCERTAINTY_MARGIN);
+    getRunValues(prediction, run).some((value) => value <= GARMENT_THRESHOLD - UNCERTAINTY_MARGIN);
   const components = findComponents(findRuns(mask, TRANSPARENT));
   for (const run of components.filter((runs) => !runs.some(hasCertainBackdrop)).flat()) {
     getRunValues(mask, run).fill(OPAQUE);
@@ -54,16 +45,16 @@ function fillUncertainHoles(mask: MaskGrid, prediction: MaskGrid): void {
 
 /** Returns the garment's binary mask, or null when `prediction` shows no credible garment. */
 export function selectGarment(prediction: MaskGrid): MaskGrid | null {
-  const { mask, uncertainArea } = binarizePrediction(prediction);
-  const area = getRunsArea(findRuns(mask, OPAQUE));
-  const coverage = area / mask.values.length;
+  const { garmentArea, uncertainArea } = measureAreas(prediction);
+  const coverage = garmentArea / prediction.values.length;
   if (
     coverage < MIN_COVERAGE ||
     coverage > MAX_COVERAGE ||
-    uncertainArea > MAX_UNCERTAIN_FRACTION * area
+    uncertainArea > MAX_UNCERTAIN_FRACTION * garmentArea
   ) {
     return null;
   }
+  const mask = binarizePrediction(prediction);
   removeSmallComponents(mask);
   fillUncertainHoles(mask, prediction);
   return mask;
