@@ -22,9 +22,9 @@ MIN_PATCH_SIZE = 24
 # These kinds are rare and vary most in shape.
 KIND_WEIGHTS = {"Shoes": 1.7, "Hat": 1.4}
 # A photo whose mask needed a correction is a hard example.
-CORRECTED_PHOTO_WEIGHT = 2.5
+CORRECTED_PHOTO_WEIGHT = 2
 # A contributor's photos share a backdrop, so each counts for less as their number grows.
-CONTRIBUTOR_WEIGHT_EXPONENT = -0.3
+CONTRIBUTOR_WEIGHT_EXPONENT = -0.4
 
 
 @dataclass(frozen=True)

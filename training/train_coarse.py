@@ -23,11 +23,9 @@ from augmentation import augment_sample, create_negative_sample
 from dataset import Sample, load_samples, resize_square
 from encoder import load_pretrained_weights
 from metrics import compute_mask_loss, validate_network
-from network import CoarseNetwork, load_coarse_network, stack_photos, stack_pixels
+from network import COARSE_SIZE, CoarseNetwork, load_coarse_network, stack_photos, stack_pixels
 from textures import TextureLibrary
 
-# Smaller than network.COARSE_SIZE, for faster steps. Augmentation zooms in, which compensates.
-TRAINING_SIZE = 224
 POSITIVES_PER_BATCH = 15
 ENCODER_RATE_FACTOR = 0.4
 WARMUP_STEP_COUNT = 60
@@ -48,6 +46,9 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--learning-rates", type=float, nargs=2, required=True, metavar=("START", "END")
     )
+    parser.add_argument(
+        "--size", type=int, default=COARSE_SIZE, help="a multiple of 32; smaller trains faster"
+    )
     parser.add_argument("--workers", type=int, default=2)
     return parser.parse_args()
 
@@ -57,7 +58,7 @@ def create_network(arguments: argparse.Namespace, samples: list[Sample]) -> Coar
         return load_coarse_network(arguments.resume)
     network = CoarseNetwork()
     network.to(memory_format=torch.channels_last)
-    photos = [resize_square(sample.photo, TRAINING_SIZE) for sample in random.sample(samples, 96)]
+    photos = [resize_square(sample.photo, arguments.size) for sample in random.sample(samples, 96)]
     load_pretrained_weights(network.encoder, arguments.encoder, stack_photos(photos))
     return network
 
@@ -103,13 +104,18 @@ def save_checkpoint(network: CoarseNetwork, path: Path) -> None:
 
 
 def run_worker(
-    worker_index: int, network: CoarseNetwork, samples: list[Sample], arguments: argparse.Namespace
+    worker_index: int,
+    network: CoarseNetwork,
+    samples: list[Sample],
+    textures: TextureLibrary,
+    arguments: argparse.Namespace,
 ) -> None:
     """Train until the deadline. Worker 0 also averages the weights and writes checkpoints."""
     np.random.seed()  # A forked worker inherits its parent's NumPy generator state.
-    textures = TextureLibrary(samples)
     sampling_weights = [sample.sampling_weight for sample in samples]
-    validation_samples = load_samples(arguments.data, arguments.labels, "validation", TRAINING_SIZE)
+    validation_samples = load_samples(
+        arguments.data, arguments.labels, "validation", arguments.size
+    )
     optimizers = create_optimizers(network)
     average = AveragedModel(
         network, multi_avg_fn=get_ema_multi_avg_fn(0.995), use_buffers=True
@@ -122,11 +128,11 @@ def run_worker(
             1, step / WARMUP_STEP_COUNT
         )
         positives = [
-            augment_sample(sample, TRAINING_SIZE, textures)
+            augment_sample(sample, arguments.size, textures)
             for sample in random.choices(samples, sampling_weights, k=POSITIVES_PER_BATCH)
         ]
         loss = compute_batch_loss(
-            network, positives, create_negative_sample(TRAINING_SIZE, textures)
+            network, positives, create_negative_sample(arguments.size, textures)
         )
         network.zero_grad()
         loss.backward()
@@ -151,12 +157,13 @@ def main() -> None:
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     cv2.setNumThreads(0)
-    samples = load_samples(arguments.data, arguments.labels, "train", TRAINING_SIZE * 5 // 4)
+    samples = load_samples(arguments.data, arguments.labels, "train", arguments.size * 5 // 4)
+    textures = TextureLibrary(samples)
     network = create_network(arguments, samples)
     network.share_memory()
     context = multiprocessing.get_context("fork")
     workers = [
-        context.Process(target=run_worker, args=(index, network, samples, arguments))
+        context.Process(target=run_worker, args=(index, network, samples, textures, arguments))
         for index in range(arguments.workers)
     ]
     for worker in workers:
