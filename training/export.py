@@ -27,7 +27,7 @@ MAX_MEAN_DIFFERENCE = 0.05
 # Scales the presence logit so that its sigmoid acts as a gate instead of dimming the mask.
 PRESENCE_GAIN = 16
 # Chosen on the validation split. It is above zero because training batches are mostly garments.
-PRESENCE_THRESHOLD = 7.0
+PRESENCE_THRESHOLD = 6.0
 
 
 def clamp_to_neighbourhood(refined: Tensor, coarse: Tensor) -> Tensor:
