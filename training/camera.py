@@ -7,18 +7,14 @@ import numpy as np
 
 from compositing import apply_shading
 from dataset import Pixels, resize_square
-from shapes import draw_blob_mask
+from shapes import draw_blob_mask, draw_noise
 
 
 def vary_lighting(photo: Pixels) -> Pixels:
     """Add uneven light, and sometimes the photographer's shadow or a patch of sunlight."""
     size = photo.shape[0]
     if random.random() < 0.5:
-        grid_size = random.randint(2, 5)
-        lighting = np.random.randint(88, 156, (grid_size, grid_size), np.uint8)
-        photo = apply_shading(
-            photo, cv2.resize(lighting, (size, size), interpolation=cv2.INTER_CUBIC)
-        )
+        photo = apply_shading(photo, draw_noise(size, random.randint(2, 5), low=88, high=156))
     if random.random() < 0.15:
         shading = np.where(draw_blob_mask(size), np.uint8(random.randint(60, 175)), np.uint8(128))
         kernel_size = random.randint(3, size // 8)

@@ -26,8 +26,8 @@ PARITY_PHOTO_COUNT = 16
 MAX_MEAN_DIFFERENCE = 0.05
 # Scales the presence logit so that its sigmoid acts as a gate instead of dimming the mask.
 PRESENCE_GAIN = 16
-# Above zero because training batches are mostly garments. It rejects most validation crops; higher
-# values also reject the flat, drawn shoes in cutoutSegmenter.test.ts.
+# Above zero because training batches are mostly garments. It rejects most validation crops;
+# 7 would also reject the flat, drawn shoes in cutoutSegmenter.test.ts.
 PRESENCE_THRESHOLD = 6.0
 
 

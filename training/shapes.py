@@ -9,9 +9,9 @@ import numpy as np
 from dataset import Pixels
 
 
-def draw_noise(size: int, grid_size: int) -> Pixels:
-    """Interpolate a `grid_size` x `grid_size` grid of uniform random values."""
-    grid = np.random.randint(0, 256, (grid_size, grid_size), np.uint8)
+def draw_noise(size: int, grid_size: int, low: int = 0, high: int = 256) -> Pixels:
+    """Interpolate a `grid_size` x `grid_size` grid of uniform random values in [`low`, `high`)."""
+    grid = np.random.randint(low, high, (grid_size, grid_size), np.uint8)
     return np.asarray(cv2.resize(grid, (size, size), interpolation=cv2.INTER_CUBIC))
 
 

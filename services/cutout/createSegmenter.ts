@@ -7,17 +7,15 @@ import { refineMask } from '../../imaging/maskRefinement';
 import { scaleToLongEdge } from '../../imaging/rects';
 import { FilterMode, MipmapMode } from '../../imaging/skiaEnums';
 import { AppError } from '../../types/errors';
-import type { Size } from '../../types/geometry';
 import type { SkiaApi } from '../../types/skia';
 import { yieldToEventLoop } from '../../utils/scheduling';
 import type { ModelRuntime, Segmenter } from '../interfaces';
-import { MODEL_SIZE } from './model';
+import { GRID_SIZE, MODEL_SIZE } from './model';
 import { predictMask } from './predictMask';
 import { selectGarment } from './selectGarment';
 
 /** The largest export size. */
 const MASK_LONG_EDGE = 2048;
-const GRID_SIZE: Size = { width: MODEL_SIZE, height: MODEL_SIZE };
 
 interface SegmenterDependencies {
   skia: SkiaApi;

@@ -1,9 +1,11 @@
 import pLimit from 'p-limit';
 
+import type { Size } from '../../types/geometry';
 import type { ModelRuntime } from '../interfaces';
 
 /** The model maps a square RGBA image to a mask of the same size, both float32 in 0-255. */
 export const MODEL_SIZE = 448;
+export const GRID_SIZE: Size = { width: MODEL_SIZE, height: MODEL_SIZE };
 export const MODEL_INPUT_SHAPE = [1, MODEL_SIZE, MODEL_SIZE, 4];
 export const MODEL_INPUT_LENGTH = MODEL_SIZE * MODEL_SIZE * 4;
 

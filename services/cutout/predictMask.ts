@@ -1,7 +1,7 @@
 import { type MaskGrid, TRANSPARENT } from '../../imaging/maskRuns';
 import type { ModelRuntime } from '../interfaces';
 import { measureAreas } from './confidence';
-import { MODEL_SIZE } from './model';
+import { GRID_SIZE, MODEL_SIZE } from './model';
 
 /** A fraction of the garment's area. The outline alone makes about 3% uncertain. */
 const MAX_SINGLE_PASS_UNCERTAINTY = 0.04;
@@ -15,7 +15,7 @@ function mirrorRows(cells: Uint8Array | Uint32Array): void {
 
 async function runModel(modelRuntime: ModelRuntime, gridPixels: Uint8Array): Promise<MaskGrid> {
   const output = await modelRuntime.run(new Float32Array(gridPixels));
-  return { width: MODEL_SIZE, height: MODEL_SIZE, values: new Uint8Array(output) };
+  return { ...GRID_SIZE, values: new Uint8Array(output) };
 }
 
 async function runModelMirrored(
